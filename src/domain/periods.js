@@ -1,0 +1,50 @@
+// A period, like a range, is { from, to } and includes both ends.
+import {
+  DAYS_PER_WEEK,
+  daysBetween,
+  firstOfWeek,
+  lastOfMonth,
+  plusDays,
+  withDayOfMonth,
+} from './dates';
+
+export const PERIOD_KINDS = ['weekly', 'biweekly', 'monthly'];
+
+const DAYS_PER_FORTNIGHT = 2 * DAYS_PER_WEEK;
+
+function daysFrom(from, length) {
+  return { from, to: plusDays(from, length - 1) };
+}
+
+export function weekOf(date, { weekStart }) {
+  return daysFrom(firstOfWeek(date, weekStart), DAYS_PER_WEEK);
+}
+
+function fortnightOf(date, { biweeklyAnchor }) {
+  const blocks = Math.floor(daysBetween(biweeklyAnchor, date) / DAYS_PER_FORTNIGHT);
+  return daysFrom(plusDays(biweeklyAnchor, blocks * DAYS_PER_FORTNIGHT), DAYS_PER_FORTNIGHT);
+}
+
+export function monthOf(date) {
+  return { from: withDayOfMonth(date, 1), to: lastOfMonth(date) };
+}
+
+const PERIOD_FINDERS = { weekly: weekOf, biweekly: fortnightOf, monthly: monthOf };
+
+export function periodOf(date, kind, settings) {
+  return PERIOD_FINDERS[kind](date, settings);
+}
+
+// Takes shifts newest first, and gives the periods that hold any in the same order.
+export function groupByPeriod(shifts, kind, settings) {
+  const groups = [];
+  let group = null;
+  for (const shift of shifts) {
+    if (!group || shift.date < group.period.from) {
+      group = { period: periodOf(shift.date, kind, settings), shifts: [] };
+      groups.push(group);
+    }
+    group.shifts.push(shift);
+  }
+  return groups;
+}

@@ -1,0 +1,19 @@
+import { daysBetween } from './dates';
+import { shiftsInRange } from './timeline';
+
+const MAX_RANGE_DAYS = 366;
+const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' };
+
+// History's filter may leave either end open, as null.
+export function findRangeProblem({ from, to }) {
+  if (!from || !to) return null;
+  if (from > to) return { code: 'rangeBackwards' };
+  if (daysBetween(from, to) + 1 > MAX_RANGE_DAYS) {
+    return { code: 'rangeTooLong', max: MAX_RANGE_DAYS };
+  }
+  return null;
+}
+
+export function filterShifts(shifts, { from, to }) {
+  return shiftsInRange(shifts, { from: from ?? ALL_TIME.from, to: to ?? ALL_TIME.to });
+}

@@ -1,0 +1,44 @@
+export const FIRST_KINDS = ['day', 'night', 'mixed', 'special'];
+export const KINDS = [...FIRST_KINDS, 'custom'];
+export const DEFAULT_STANDARD_MINUTES = 480;
+
+export function createShiftType(fields) {
+  return {
+    name: '',
+    kind: 'custom',
+    baseRate: null,
+    standardMinutes: DEFAULT_STANDARD_MINUTES,
+    defaultRestMinutes: 0,
+    archived: false,
+    ...fields,
+  };
+}
+
+// Two names with the same key are the same name.
+export function nameKey(name) {
+  return name.trim().normalize('NFKC').toLowerCase();
+}
+
+export function findShiftType(shiftTypes, id) {
+  return shiftTypes.find((shiftType) => shiftType.id === id);
+}
+
+export function kindOf({ shiftTypeId }, shiftTypes) {
+  return findShiftType(shiftTypes, shiftTypeId).kind;
+}
+
+export function activeTypes(shiftTypes) {
+  return shiftTypes.filter((shiftType) => !shiftType.archived);
+}
+
+export function typesOfferedFor(savedShift, shiftTypes) {
+  return shiftTypes.filter(({ id, archived }) => !archived || id === savedShift?.shiftTypeId);
+}
+
+export function isLastActiveType(shiftType, shiftTypes) {
+  return activeTypes(shiftTypes).every((active) => active.id === shiftType.id);
+}
+
+export function isTypeInUse(shiftType, shifts) {
+  return shifts.some((shift) => shift.shiftTypeId === shiftType.id);
+}

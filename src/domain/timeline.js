@@ -1,0 +1,34 @@
+import { daysBetween, plusDays } from './dates';
+import { MINUTES_PER_DAY, minutesSinceMidnight, spanMinutes } from './duration';
+
+export function compareStarts(one, other) {
+  if (one.date !== other.date) return one.date < other.date ? -1 : 1;
+  if (one.startTime !== other.startTime) return one.startTime < other.startTime ? -1 : 1;
+  return 0;
+}
+
+export function newestFirst(shifts) {
+  return [...shifts].sort((one, other) => compareStarts(other, one));
+}
+
+export function shiftsInRange(shifts, { from, to }) {
+  return shifts.filter((shift) => shift.date >= from && shift.date <= to);
+}
+
+function spanFromMidnightOf(date, shift) {
+  const start =
+    daysBetween(date, shift.date) * MINUTES_PER_DAY + minutesSinceMidnight(shift.startTime);
+  return { start, end: start + spanMinutes(shift) };
+}
+
+export function findOverlap(shift, shifts) {
+  const span = spanFromMidnightOf(shift.date, shift);
+  const nearby = shiftsInRange(shifts, {
+    from: plusDays(shift.date, -1),
+    to: plusDays(shift.date, 1),
+  });
+  return nearby.find((other) => {
+    const otherSpan = spanFromMidnightOf(shift.date, other);
+    return other.id !== shift.id && otherSpan.start < span.end && span.start < otherSpan.end;
+  });
+}

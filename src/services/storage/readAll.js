@@ -1,0 +1,54 @@
+import { pageKey, SETTINGS_KEY, SHIFT_TYPES_KEY } from './keys';
+import { fitTogether, isSettings, isShiftPage, isShiftTypeList } from './shapes';
+
+// Storage that rejects every read never reports a missing page, so the search needs an end.
+// This many pages hold four centuries of work.
+const MAX_DAMAGED_PAGES = 400;
+
+async function readEntry(storage, key, hasRightShape) {
+  let text = null;
+  try {
+    text = await storage.getItem(key);
+    if (text === null) return { key, isMissing: true };
+    const value = JSON.parse(text);
+    return hasRightShape(value) ? { key, text, value } : { key, text, isDamaged: true };
+  } catch {
+    return { key, text, isDamaged: true };
+  }
+}
+
+async function readPages(storage) {
+  const pages = [];
+  let damagedCount = 0;
+  while (damagedCount < MAX_DAMAGED_PAGES) {
+    const page = await readEntry(storage, pageKey(pages.length), isShiftPage);
+    if (page.isMissing) break;
+    if (page.isDamaged) damagedCount += 1;
+    pages.push(page);
+  }
+  return pages;
+}
+
+function joinReadableText(entries) {
+  return entries
+    .filter((entry) => entry.text)
+    .map((entry) => `${entry.key}\n${entry.text}\n`)
+    .join('\n');
+}
+
+export async function readAll(storage) {
+  const settings = await readEntry(storage, SETTINGS_KEY, isSettings);
+  const shiftTypes = await readEntry(storage, SHIFT_TYPES_KEY, isShiftTypeList);
+  const pages = await readPages(storage);
+
+  const entries = [settings, shiftTypes, ...pages];
+  const stored = {
+    settings: settings.value ?? null,
+    shiftTypes: shiftTypes.value ?? [],
+    pages: pages.map((page) => page.value ?? []),
+  };
+  if (entries.some((entry) => entry.isDamaged) || !fitTogether(stored)) {
+    return { stored, isWhole: false, readableText: joinReadableText(entries) };
+  }
+  return { stored, isWhole: true };
+}

@@ -1,0 +1,27 @@
+import { createMemoryStorage } from '../dev/memoryStorage';
+import { toStoredTexts } from '../dev/storedTexts';
+import { NOT_OPENED, savedDataReducer } from '../src/contexts/savedDataReducer';
+import { createStore } from '../src/services/storage/store';
+import { buildSettings, DAY, NIGHT } from './builders';
+
+export function storageHolding({ settings, shiftTypes = [DAY, NIGHT], shifts = [] } = {}) {
+  return createMemoryStorage(
+    toStoredTexts({ settings: buildSettings(settings), shiftTypes, shifts }),
+  );
+}
+
+// Opens storage as a launch does, without the screens. `shown()` is what they would be given.
+export async function openStore(storage) {
+  let state = NOT_OPENED;
+  const store = createStore(storage, (event) => {
+    state = savedDataReducer(state, event);
+  });
+  await store.open();
+  return { store, shown: () => state };
+}
+
+export async function shownAfterRestart(storage) {
+  return (await openStore(storage)).shown();
+}
+
+export const isWrite = ({ call }) => call !== 'getItem';

@@ -1,0 +1,26 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Exports go in the cache because that is the only private folder that Android can share from.
+const EXPORTS_FOLDER = 'Exports';
+
+function vacantExport(name) {
+  const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
+  if (file.exists) file.delete();
+  return file;
+}
+
+export const cacheFiles = {
+  async writeText(name, text) {
+    const file = vacantExport(name);
+    file.create();
+    file.write(text);
+    return file.uri;
+  },
+
+  async clear() {
+    const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
+    if (folder.exists) folder.delete();
+  },
+};

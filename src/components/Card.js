@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '../constants/layout';
+import { QuietText } from './QuietText';
+
+// With `holdsRows`, the content runs from edge to edge, so that a pressed row lights up whole.
+export function Card({ title, subtitle, holdsRows, style, children }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.card }, style]}>
+      {title && (
+        <View>
+          <Text variant="titleMedium" role="heading">
+            {title}
+          </Text>
+          {subtitle && <QuietText>{subtitle}</QuietText>}
+        </View>
+      )}
+      {holdsRows ? <View style={styles.rows}>{children}</View> : children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACE.medium,
+    padding: SPACE.medium,
+    borderRadius: RADIUS.card,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)',
+  },
+  rows: { marginHorizontal: -SPACE.medium, marginVertical: -SPACE.small },
+});

@@ -1,0 +1,11 @@
+import { useLocale } from '../contexts/LocaleContext';
+import { useStore } from '../contexts/SavedDataContext';
+import { useAttempt } from './useAttempt';
+
+export function useChangeSettings() {
+  const { t } = useLocale();
+  const store = useStore();
+  const attempt = useAttempt(t('failures.save'));
+
+  return (changes) => attempt(() => store.updateSettings(changes));
+}

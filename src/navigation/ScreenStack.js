@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from 'react-native-paper';
+import { useLocale } from '../contexts/LocaleContext';
+import { RatesScreen } from '../screens/rates/RatesScreen';
+import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
+import { ShiftTypeScreen } from '../screens/shiftType/ShiftTypeScreen';
+import { renderHeader } from './Header';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createStackNavigator();
+
+const SCREEN_OPTIONS = { header: renderHeader, headerMode: 'screen', cardStyle: { flex: 1 } };
+
+function toNavigationTheme({ dark, colors }) {
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+export function ScreenStack() {
+  const { t } = useLocale();
+  const theme = useTheme();
+
+  return (
+    <NavigationContainer theme={toNavigationTheme(theme)}>
+      <Navigator screenOptions={SCREEN_OPTIONS}>
+        <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        <Screen
+          name="ShiftEditor"
+          component={ShiftEditorScreen}
+          options={({ route }) => ({
+            title: route.params?.shiftId ? t('editor.editTitle') : t('actions.addShift'),
+          })}
+        />
+        <Screen
+          name="ShiftType"
+          component={ShiftTypeScreen}
+          options={({ route }) => ({
+            title: route.params ? t('shiftType.editTitle') : t('actions.addShiftType'),
+          })}
+        />
+        <Screen name="Rates" component={RatesScreen} options={{ title: t('rates.title') }} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { usePicker } from '../../components/picker/usePicker';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useSavedData } from '../../contexts/SavedDataContext';
+import { useChangeSettings } from '../../hooks/useChangeSettings';
+import { useSettingChoices } from '../../hooks/useSettingChoices';
+import { ChoiceRow } from './ChoiceRow';
+
+export function PeriodsCard() {
+  const { t, format } = useLocale();
+  const { settings } = useSavedData();
+  const choices = useSettingChoices();
+  const changeSettings = useChangeSettings();
+  const anchorPicker = usePicker({
+    mode: 'date',
+    label: t('fields.biweeklyAnchor'),
+    value: settings.biweeklyAnchor,
+    onChange: (biweeklyAnchor) => changeSettings({ biweeklyAnchor }),
+  });
+
+  return (
+    <Card holdsRows title={t('settings.hoursAndPeriods')}>
+      <ChoiceRow
+        icon="timer-outline"
+        {...choices.intervalMinutes}
+        value={settings.intervalMinutes}
+        onChange={(intervalMinutes) => changeSettings({ intervalMinutes })}
+      />
+      <ChoiceRow
+        icon="home-clock-outline"
+        {...choices.homePeriod}
+        value={settings.homePeriod}
+        onChange={(homePeriod) => changeSettings({ homePeriod })}
+      />
+      <ChoiceRow
+        icon="calendar-week-begin-outline"
+        {...choices.weekStart}
+        value={settings.weekStart}
+        onChange={(weekStart) => changeSettings({ weekStart })}
+      />
+      <ListRow
+        icon="calendar-range-outline"
+        label={t('fields.biweeklyAnchor')}
+        value={format.date(settings.biweeklyAnchor, 'dayAndDate')}
+        onPress={anchorPicker.open}
+      />
+      {anchorPicker.sheet}
+    </Card>
+  );
+}

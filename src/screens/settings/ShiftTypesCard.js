@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTheme } from 'react-native-paper';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { KIND_ICONS } from '../../constants/kindIcons';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useSavedData } from '../../contexts/SavedDataContext';
+
+export function ShiftTypesCard() {
+  const navigation = useNavigation();
+  const { t, format } = useLocale();
+  const { colors } = useTheme();
+  const { shiftTypes } = useSavedData();
+
+  function describe({ archived, baseRate, standardMinutes }) {
+    if (archived) return t('shiftType.archived');
+    return t('shiftType.summary', {
+      rate: format.rate(baseRate),
+      hours: format.hours(standardMinutes),
+    });
+  }
+
+  return (
+    <Card holdsRows title={t('settings.shiftTypes')}>
+      {shiftTypes.map((shiftType) => (
+        <ListRow
+          key={shiftType.id}
+          icon={KIND_ICONS[shiftType.kind]}
+          iconColor={shiftType.archived ? colors.outline : colors.kinds[shiftType.kind]}
+          label={shiftType.name}
+          value={describe(shiftType)}
+          onPress={() => navigation.navigate('ShiftType', { shiftTypeId: shiftType.id })}
+        />
+      ))}
+      <ListRow
+        icon="plus"
+        iconColor={colors.primary}
+        label={t('actions.addShiftType')}
+        onPress={() => navigation.navigate('ShiftType')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { KindIcon } from '../../components/KindIcon';
+import { RateAndHoursFields, TypeNameField } from '../../components/ShiftTypeFields';
+import { ICON_SIZE, SPACE } from '../../constants/layout';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useSavedData } from '../../contexts/SavedDataContext';
+import { isTypeInUse } from '../../domain/shiftTypes';
+
+export function OtherTypesCard({ form, dayForm }) {
+  const { t } = useLocale();
+  const otherForms = form.typed.typeForms.filter((typeForm) => typeForm !== dayForm);
+
+  return (
+    <Card
+      title={t('setup.otherTypes')}
+      subtitle={t('setup.otherTypesHint', { type: dayForm.name })}
+    >
+      {otherForms.map((typeForm) => (
+        <OtherType
+          key={typeForm.id}
+          typeForm={typeForm}
+          field={(name) => form.typeField(typeForm, name)}
+          dayRate={dayForm.baseRate}
+          onRemove={() => form.removeType(typeForm)}
+        />
+      ))}
+      <ActionButton icon="plus" label={t('actions.addShiftType')} onPress={form.addType} />
+    </Card>
+  );
+}
+
+function OtherType({ typeForm, field, dayRate, onRemove }) {
+  const { t } = useLocale();
+  const { shifts } = useSavedData();
+  const isCustom = typeForm.kind === 'custom';
+  const name = typeForm.name.trim() || t('kinds.custom');
+
+  return (
+    <View style={styles.type}>
+      <View style={styles.heading}>
+        <KindIcon kind={typeForm.kind} size={ICON_SIZE.medium} />
+        <Text variant="bodyLarge" style={styles.name}>
+          {name}
+        </Text>
+        {isCustom && !isTypeInUse(typeForm, shifts) && (
+          <ActionButton
+            mode="text"
+            isDestructive
+            label={t('setup.remove')}
+            accessibilityLabel={`${name}: ${t('setup.remove')}`}
+            onPress={onRemove}
+          />
+        )}
+      </View>
+      {isCustom && <TypeNameField field={field} />}
+      <RateAndHoursFields field={field} typeName={name} ratePlaceholder={dayRate} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  type: { gap: SPACE.small },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
+  name: { flex: 1, fontWeight: '500' },
+});

@@ -1,0 +1,32 @@
+import { useTheme } from 'react-native-paper';
+import { Card } from '../../components/Card';
+import { ChipChoice } from '../../components/ChipChoice';
+import { KIND_ICONS } from '../../constants/kindIcons';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useSavedData } from '../../contexts/SavedDataContext';
+import { typesOfferedFor } from '../../domain/shiftTypes';
+
+export function TypeCard({ savedShift, value, onChange }) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const { shiftTypes } = useSavedData();
+  const options = typesOfferedFor(savedShift, shiftTypes).map(({ id, name, kind }) => ({
+    value: id,
+    label: name,
+    icon: KIND_ICONS[kind],
+    iconColor: colors.kinds[kind],
+  }));
+
+  return (
+    <Card title={t('editor.type')}>
+      <ChipChoice
+        inPairs
+        hidesLabel
+        label={t('editor.type')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { useLocale } from '../../contexts/LocaleContext';
+import { lastsFullDay } from '../../domain/duration';
+
+export function useEditorQuestions(savedShift) {
+  const confirm = useConfirm();
+  const { t, format } = useLocale();
+
+  async function confirmLength(shift) {
+    const wasConfirmedBefore = savedShift && lastsFullDay(savedShift);
+    if (!lastsFullDay(shift) || wasConfirmedBefore) return true;
+    return confirm({
+      title: t('editor.fullDayTitle'),
+      message: t('editor.fullDayMessage', { time: format.time(shift.startTime) }),
+      confirmLabel: t('editor.fullDayConfirm'),
+    });
+  }
+
+  function askToApplyRates(shiftType) {
+    return confirm({
+      title: t('editor.whichRatesTitle'),
+      message: t('editor.whichRatesMessage', {
+        savedRate: format.rate(savedShift.baseRateSnap),
+        currentRate: format.rate(shiftType.baseRate),
+        type: shiftType.name,
+      }),
+      confirmLabel: t('editor.applyCurrentRates'),
+      cancelLabel: t('editor.keepSavedRates'),
+    });
+  }
+
+  return { confirmLength, askToApplyRates };
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useSavedData, useStore } from '../../contexts/SavedDataContext';
+import { useToast } from '../../contexts/ToastContext';
+import { localDate } from '../../domain/dates';
+import {
+  fillShiftForm,
+  startShiftForm,
+  validateShiftForm,
+  withShiftType,
+} from '../../domain/forms/shiftForm';
+import { activeTypes, findShiftType } from '../../domain/shiftTypes';
+import { hasCurrentRates, priceAtCurrentRates, priceAtSavedRates } from '../../domain/snapshots';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useEditorQuestions } from './useEditorQuestions';
+
+export function useShiftEditor({ shiftId }) {
+  const { newId } = useAdapters();
+  const { t, decimalMark } = useLocale();
+  const { settings, shiftTypes, shifts } = useSavedData();
+  const store = useStore();
+  const toast = useToast();
+  const [savedShift] = useState(() => shifts.find((shift) => shift.id === shiftId));
+  const [id] = useState(() => shiftId ?? newId());
+  const questions = useEditorQuestions(savedShift);
+
+  const form = useForm({
+    fill: () =>
+      savedShift
+        ? fillShiftForm(savedShift)
+        : startShiftForm(localDate(new Date()), activeTypes(shiftTypes)[0]),
+    validate: (typed) => validateShiftForm(typed, decimalMark),
+  });
+  const leave = useLeaveGuard(form.isChanged);
+  const shiftType = findShiftType(shiftTypes, form.typed.shiftTypeId);
+
+  function price(usesCurrentRates) {
+    const entry = { id, ...form.values };
+    return usesCurrentRates
+      ? priceAtCurrentRates(entry, shiftType, settings)
+      : priceAtSavedRates(entry, savedShift);
+  }
+
+  const canBePriced = !form.problems.date && !form.problems.restMinutes;
+  const shift = canBePriced ? price(form.typed.usesCurrentRates) : null;
+  const hasOldRates = shift !== null && !hasCurrentRates(shift, shiftType, settings);
+
+  async function save() {
+    const now = new Date().toISOString();
+    await store.saveShift({ ...shift, createdAt: savedShift?.createdAt ?? now, updatedAt: now });
+    toast.success(t('editor.saved'));
+    leave();
+  }
+
+  async function chooseType(shiftTypeId) {
+    if (shiftTypeId === shiftType.id) return;
+    const chosen = findShiftType(shiftTypes, shiftTypeId);
+    form.change(withShiftType(form.typed, chosen));
+    if (savedShift) form.change({ usesCurrentRates: await questions.askToApplyRates(chosen) });
+  }
+
+  return {
+    form,
+    savedShift,
+    shift,
+    payAtCurrentRates: hasOldRates ? price(true).pay : null,
+    chooseType,
+    confirmSave: () => questions.confirmLength(shift),
+    save,
+    leave,
+  };
+}

@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ChipChoice } from '../../components/ChipChoice';
+import { EmptyState } from '../../components/EmptyState';
+import { pageStyles } from '../../components/Page';
+import { RangeFields } from '../../components/RangeFields';
+import { SPACE } from '../../constants/layout';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useSavedData } from '../../contexts/SavedDataContext';
+import { groupByPeriod, monthOf, PERIOD_KINDS } from '../../domain/periods';
+import { findRangeProblem } from '../../domain/ranges';
+import { useToday } from '../../hooks/useToday';
+import { PeriodCard } from './PeriodCard';
+
+const CARDS_ON_FIRST_SCREEN = 2;
+const MOUNTED_SCREENFULS = 5;
+
+export function SummariesScreen() {
+  const { t } = useLocale();
+  const { settings, shifts } = useSavedData();
+  const today = useToday();
+  const [mode, setMode] = useState(settings.homePeriod);
+  const [range, setRange] = useState(() => monthOf(today));
+  const modes = [...PERIOD_KINDS, 'range'];
+
+  const periods = useMemo(() => {
+    if (mode === 'range') return findRangeProblem(range) ? [] : [range];
+    return groupByPeriod(shifts, mode, settings).map((group) => group.period);
+  }, [mode, range, shifts, settings]);
+
+  const header = (
+    <View style={pageStyles.content}>
+      <ChipChoice
+        hidesLabel
+        label={t('summaries.mode')}
+        options={modes.map((value) => ({ value, label: t(`summaries.modes.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'range' && (
+        <RangeFields range={range} problem={findRangeProblem(range)} onChange={setRange} />
+      )}
+      {mode !== 'range' && shifts.length === 0 && (
+        <EmptyState
+          icon="chart-box-outline"
+          text={t('summaries.empty')}
+          hint={t('summaries.emptyHint')}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={periods}
+      keyExtractor={(period) => period.from}
+      initialNumToRender={CARDS_ON_FIRST_SCREEN}
+      windowSize={MOUNTED_SCREENFULS}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <PeriodCard period={item} mode={mode} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACE.medium, paddingBottom: SPACE.medium },
+});

@@ -1,0 +1,25 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+// Any day on which no clock changed will do for showing a time.
+const PLAIN_DAY = '2001-01-10';
+
+export function createDateFormats({ uses24HourClock, dateLocale, t }) {
+  const write = (text, pattern) =>
+    format(parseISO(text), t(`datePatterns.${pattern}`), { locale: dateLocale });
+
+  const time = (text) => (uses24HourClock ? text : write(`${PLAIN_DAY}T${text}`, 'twelveHourTime'));
+
+  function range({ from, to }) {
+    if (from === to) return write(from, 'date');
+    const isOneYear = parseISO(from).getFullYear() === parseISO(to).getFullYear();
+    return `${write(from, isOneYear ? 'dayAndMonth' : 'date')} – ${write(to, 'date')}`;
+  }
+
+  return {
+    date: (date, pattern = 'date') => write(date, pattern),
+    time,
+    times: ({ startTime, endTime }) => `${time(startTime)}–${time(endTime)}`,
+    range,
+  };
+}

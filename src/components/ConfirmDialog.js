@@ -12,6 +12,7 @@ export function ConfirmDialog() {
       message={message}
       cancelLabel={cancelLabel}
       onCancel={() => answer(false)}
+      onDismiss={() => answer(null)}
       action={{ label: confirmLabel, isDestructive, onPress: () => answer(true) }}
     />
   );

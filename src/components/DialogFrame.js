@@ -7,12 +7,21 @@ import { DialogPortal } from './DialogHost';
 import { QuietText } from './QuietText';
 
 // Dialogs ignore the keyboard, so one that `hasInput` sits at the top of the screen.
-export function DialogFrame({ title, message, cancelLabel, onCancel, action, hasInput, children }) {
+export function DialogFrame({
+  title,
+  message,
+  cancelLabel,
+  onCancel,
+  onDismiss = onCancel,
+  action,
+  hasInput,
+  children,
+}) {
   const { t } = useLocale();
 
   return (
     <DialogPortal>
-      <Dialog visible onDismiss={onCancel} style={[styles.dialog, hasInput && styles.atTop]}>
+      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, hasInput && styles.atTop]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text variant="titleLarge" role="heading">
             {title}

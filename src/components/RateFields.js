@@ -1,19 +1,16 @@
 // The fields of the rates form, which First launch and Settings share.
 import { useLocale } from '../contexts/LocaleContext';
 import { Card } from './Card';
+import { DecimalField, RateField } from './NumberFields';
 import { SideBySide } from './SideBySide';
-import { DecimalField, TextField } from './TextField';
+import { TextField } from './TextField';
 
 export function OvertimeAndCurrencyFields({ field }) {
   const { t } = useLocale();
 
   return (
     <SideBySide>
-      <DecimalField
-        label={t('fields.overtimeRate')}
-        placeholder={t('fields.perHour')}
-        {...field('overtimeRate')}
-      />
+      <RateField label={t('fields.overtimeRate')} {...field('overtimeRate')} />
       <TextField
         label={t('fields.currencySymbol')}
         autoCapitalize="none"

@@ -1,8 +1,10 @@
 // The fields of a shift type, which First launch and Settings share. Where several types are on
 // one screen, `typeName` tells a screen reader which one a field belongs to.
 import { useLocale } from '../contexts/LocaleContext';
+import { STANDARD_HOURS } from '../domain/validation/limits';
+import { HoursField, RateField, WholeNumberField } from './NumberFields';
 import { SideBySide } from './SideBySide';
-import { DecimalField, TextField, WholeNumberField } from './TextField';
+import { TextField } from './TextField';
 
 function labelled(label, typeName) {
   return { label, accessibilityLabel: typeName ? `${typeName}: ${label}` : label };
@@ -18,12 +20,13 @@ export function RateAndHoursFields({ field, typeName, ratePlaceholder }) {
 
   return (
     <SideBySide>
-      <DecimalField
+      <RateField
         {...labelled(t('fields.baseRate'), typeName)}
-        placeholder={ratePlaceholder ?? t('fields.perHour')}
+        placeholder={ratePlaceholder}
         {...field('baseRate')}
       />
-      <DecimalField
+      <HoursField
+        limits={STANDARD_HOURS}
         {...labelled(t('fields.standardHours'), typeName)}
         {...field('standardHours')}
       />

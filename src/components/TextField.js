@@ -32,14 +32,6 @@ export function TextField({
   );
 }
 
-export function DecimalField(props) {
-  return <TextField keyboardType="decimal-pad" selectTextOnFocus {...props} />;
-}
-
-export function WholeNumberField(props) {
-  return <TextField keyboardType="number-pad" selectTextOnFocus {...props} />;
-}
-
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.field },
 });

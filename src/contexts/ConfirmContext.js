@@ -21,7 +21,8 @@ export function ConfirmProvider({ children }) {
   );
 }
 
-// Gives a function that asks a question in a dialog and resolves to whether the user agreed.
+// Gives a function that asks a question in a dialog. It resolves to whether the user agreed, or
+// to null if they closed the dialog without an answer.
 export function useConfirm() {
   return useContext(ConfirmContext);
 }

@@ -13,6 +13,7 @@ export function ToastProvider({ children }) {
       success: (text) => setCurrent({ tone: 'success', text }),
       notice: (text) => setCurrent({ tone: 'notice', text }),
       error: (text) => setCurrent({ tone: 'error', text }),
+      dismiss: () => setCurrent(null),
     }),
     [],
   );

@@ -72,7 +72,7 @@ export const en = {
     notes: 'Notes',
     notesLength: '%{length} of %{max} characters',
     overtimeRate: 'Overtime rate',
-    perHour: 'per hour',
+    perHour: '/h',
     rest: 'Rest (minutes)',
     standardHours: 'Standard hours',
     startTime: 'Start time',
@@ -137,7 +137,7 @@ export const en = {
     endsNextDay: 'Ends next day',
     overlap: 'Overlaps your %{type} shift on %{date}, %{times}',
     rounded: '%{exact} rounded to %{rounded}',
-    multipliedPay: 'Pay at ×%{multiplier}',
+    payAtSavedRates: 'Pay at saved rates',
     fullDayTitle: 'Save a 24 h shift?',
     fullDayMessage: 'It starts and ends at %{time}, so it counts as a full 24 hours.',
     fullDayConfirm: 'Save 24 h',
@@ -149,7 +149,7 @@ export const en = {
     keepSavedRates: 'Keep saved rates',
     whichRatesTitle: 'Which rates apply?',
     whichRatesMessage:
-      'This shift was saved at %{savedRate}/h. The current rate is %{currentRate}/h for %{type}.',
+      'This shift pays %{savedPay} at its saved rates, or %{currentPay} at the current rates for %{type}.',
     saved: 'Shift saved',
   },
 
@@ -170,7 +170,7 @@ export const en = {
     clear: 'Clear',
     empty: 'No shifts in this range',
     emptyHint: 'Shifts that you add from Home are listed here by their start date.',
-    overtime: '(%{hours} overtime)',
+    overtime: '%{hours} overtime',
     rowSpoken:
       '%{type} shift on %{date}, from %{start} to %{end}, %{hours} with %{overtime} overtime, %{pay}',
     holidayRowSpoken:
@@ -179,12 +179,7 @@ export const en = {
 
   summaries: {
     mode: 'Summary period',
-    modes: {
-      weekly: 'Weekly',
-      biweekly: 'Bi-weekly',
-      monthly: 'Monthly',
-      range: 'Range',
-    },
+    range: 'Range',
     empty: 'Nothing to add up yet',
     emptyHint: 'Add a shift from Home, and its period appears here.',
   },

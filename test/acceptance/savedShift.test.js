@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildNightShift, buildShift, DAY, NIGHT } from '../builders';
-import { launch } from '../launch';
+import { launch, settle } from '../launch';
 import { choose, labelled, openNewestShift, pick, shiftRows, tap } from '../user';
 
 describe('a shift saved at 10/h, now that Day pays 20/h,', () => {
@@ -40,13 +40,22 @@ describe('a shift saved at today’s rates', () => {
   });
 
   test.each([
-    ['Apply current rates', '$96.00'],
-    ['Keep saved rates', '$80.00'],
-  ])('changed to Night with "%s" pays %s', async (answer, pay) => {
+    ['Apply current rates', 'Pay: $96.00'],
+    ['Keep saved rates', 'Pay at saved rates: $80.00'],
+  ])('changed to Night with "%s" shows %s', async (answer, pay) => {
     await choose('Night');
     await tap(answer);
 
-    expect(labelled(`Pay: ${pay}`)).toBeOnTheScreen();
+    expect(labelled(pay)).toBeOnTheScreen();
+  });
+
+  test('keeps its type when the question about rates is closed unanswered', async () => {
+    await choose('Night');
+
+    fireEvent(screen.getByText('Which rates apply?'), 'accessibilityEscape');
+    await settle();
+
+    expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
   });
 
   test('is deleted from the editor after a confirmation', async () => {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
+import { QuietText } from '../../components/QuietText';
 import { RangeFields } from '../../components/RangeFields';
 import { SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
@@ -22,13 +23,18 @@ export function HistoryScreen({ navigation, route }) {
     <View style={styles.screen}>
       <View style={styles.filter}>
         <RangeFields range={filter} problem={problem} onChange={setFilter} />
-        {filter !== NO_FILTER && (
-          <ActionButton
-            mode="text"
-            icon="close"
-            label={t('history.clear')}
-            onPress={() => setFilter(NO_FILTER)}
-          />
+        {(filter.from || filter.to) && (
+          <View style={styles.result}>
+            <QuietText variant="bodyMedium">
+              {!problem && t('figures.shiftCount', { count: shown.length })}
+            </QuietText>
+            <ActionButton
+              mode="text"
+              icon="close"
+              label={t('history.clear')}
+              onPress={() => setFilter(NO_FILTER)}
+            />
+          </View>
         )}
       </View>
       {/* The key starts each new range from the top of its list. */}
@@ -40,4 +46,10 @@ export function HistoryScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   filter: { paddingHorizontal: SPACE.medium, paddingBottom: SPACE.small },
+  result: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -SPACE.small,
+  },
 });

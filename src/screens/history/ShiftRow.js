@@ -57,19 +57,30 @@ function Lines({ shift }) {
         </Figure>
       </View>
       <View style={styles.line}>
-        <QuietText>
+        <QuietText style={styles.left}>
           {shift.shiftTypeName} · {format.times(shift)}
         </QuietText>
-        <QuietText style={styles.right}>
-          {format.hours(shift.workedMinutes)}
-          {shift.overtimeMinutes > 0 && (
-            <Figure variant="bodySmall" tone="overtime">
-              {' '}
-              {t('history.overtime', { hours: format.hours(shift.overtimeMinutes) })}
-            </Figure>
-          )}
-        </QuietText>
+        <QuietText>{format.hours(shift.workedMinutes)}</QuietText>
       </View>
+      <NoteAndOvertime shift={shift} />
+    </View>
+  );
+}
+
+function NoteAndOvertime({ shift }) {
+  const { t, format } = useLocale();
+  if (shift.notes === '' && shift.overtimeMinutes === 0) return null;
+
+  return (
+    <View style={styles.line}>
+      <QuietText numberOfLines={1} style={styles.notes}>
+        {shift.notes}
+      </QuietText>
+      {shift.overtimeMinutes > 0 && (
+        <Figure variant="bodySmall" tone="overtime">
+          {t('history.overtime', { hours: format.hours(shift.overtimeMinutes) })}
+        </Figure>
+      )}
     </View>
   );
 }
@@ -98,6 +109,8 @@ const styles = StyleSheet.create({
   lines: { flex: 1, padding: SPACE.tiny, paddingRight: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.small },
   date: { fontWeight: '500' },
-  right: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  left: { flex: 1 },
+  right: { flexGrow: 1, textAlign: 'right' },
+  notes: { flex: 1, fontStyle: 'italic' },
   badge: { paddingHorizontal: SPACE.small, paddingVertical: 1, borderRadius: RADIUS.round },
 });

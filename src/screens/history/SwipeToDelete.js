@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Text, useTheme } from 'react-native-paper';
@@ -8,6 +8,7 @@ import { useLocale } from '../../contexts/LocaleContext';
 export function SwipeToDelete({ onDelete, children }) {
   const { colors } = useTheme();
   const swipeable = useRef(null);
+  const [isPulledAside, setIsPulledAside] = useState(false);
 
   async function askThenClose() {
     await onDelete();
@@ -20,9 +21,11 @@ export function SwipeToDelete({ onDelete, children }) {
       overshootRight={false}
       renderRightActions={() => <DeleteSign />}
       onSwipeableWillOpen={askThenClose}
+      onSwipeableOpenStartDrag={() => setIsPulledAside(true)}
+      onSwipeableWillClose={() => setIsPulledAside(false)}
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
-      {children}
+      <View style={isPulledAside && styles.untouchable}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
@@ -42,5 +45,6 @@ function DeleteSign() {
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   sign: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.huge },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { WholeNumberField } from '../../components/NumberFields';
 import { SwitchRow } from '../../components/SwitchRow';
-import { TextField, WholeNumberField } from '../../components/TextField';
+import { TextField } from '../../components/TextField';
 import { SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 import { lengthOf, MAX_NOTES_LENGTH } from '../../domain/validation/limits';

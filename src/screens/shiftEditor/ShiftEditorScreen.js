@@ -5,7 +5,7 @@ import { useDeleteShift } from '../../hooks/useDeleteShift';
 import { DetailsCard } from './DetailsCard';
 import { OldRatesCard } from './OldRatesCard';
 import { ShiftPreview } from './ShiftPreview';
-import { TypeCard } from './TypeCard';
+import { TypeChoice } from './TypeChoice';
 import { useShiftEditor } from './useShiftEditor';
 import { WhenCard } from './WhenCard';
 
@@ -13,6 +13,7 @@ export function ShiftEditorScreen({ route }) {
   const { t } = useLocale();
   const editor = useShiftEditor(route.params ?? {});
   const { form, savedShift, shift, payAtCurrentRates } = editor;
+  const hasOldRates = payAtCurrentRates !== null;
   const deleteShift = useDeleteShift(editor.leave);
 
   return (
@@ -20,16 +21,16 @@ export function ShiftEditorScreen({ route }) {
       form={form}
       confirmSave={editor.confirmSave}
       onSave={editor.save}
-      summary={<ShiftPreview shift={shift} />}
+      summary={<ShiftPreview shift={shift} hasOldRates={hasOldRates} />}
     >
-      <TypeCard
+      <TypeChoice
         savedShift={savedShift}
         value={form.typed.shiftTypeId}
         onChange={editor.chooseType}
       />
       <WhenCard form={form} />
       <DetailsCard form={form} />
-      {payAtCurrentRates !== null && (
+      {hasOldRates && (
         <OldRatesCard
           savedPay={shift.pay}
           currentPay={payAtCurrentRates}

@@ -10,13 +10,11 @@ import { multiplierOf } from '../../domain/pay';
 import { findOverlap } from '../../domain/timeline';
 
 // `shift` is null while the form has a mistake that stops it being priced.
-export function ShiftPreview({ shift }) {
+export function ShiftPreview({ shift, hasOldRates }) {
   const { t, format } = useLocale();
   const multiplier = shift ? multiplierOf(shift) : 1;
-  const payLabel =
-    multiplier === 1
-      ? t('figures.pay')
-      : t('editor.multipliedPay', { multiplier: format.number(multiplier) });
+  const payName = hasOldRates ? t('editor.payAtSavedRates') : t('figures.pay');
+  const payLabel = multiplier === 1 ? payName : `${payName} (×${format.number(multiplier)})`;
 
   return (
     <>

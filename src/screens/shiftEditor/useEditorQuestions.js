@@ -16,12 +16,12 @@ export function useEditorQuestions(savedShift) {
     });
   }
 
-  function askToApplyRates(shiftType) {
+  function askToApplyRates(shiftType, savedPay, currentPay) {
     return confirm({
       title: t('editor.whichRatesTitle'),
       message: t('editor.whichRatesMessage', {
-        savedRate: format.rate(savedShift.baseRateSnap),
-        currentRate: format.rate(shiftType.baseRate),
+        savedPay: format.money(savedPay),
+        currentPay: format.money(currentPay),
         type: shiftType.name,
       }),
       confirmLabel: t('editor.applyCurrentRates'),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData, useStore } from '../../contexts/SavedDataContext';
@@ -36,12 +36,14 @@ export function useShiftEditor({ shiftId }) {
   const leave = useLeaveGuard(form.isChanged);
   const shiftType = findShiftType(shiftTypes, form.typed.shiftTypeId);
 
-  function price(usesCurrentRates) {
-    const entry = { id, ...form.values };
-    return usesCurrentRates
-      ? priceAtCurrentRates(entry, shiftType, settings)
+  // "Shift saved" must not linger over a shift that is not saved.
+  useEffect(() => toast.dismiss(), [toast]);
+
+  const entry = { ...savedShift, ...form.values, id };
+  const price = (usesCurrentRates, type = shiftType) =>
+    usesCurrentRates
+      ? priceAtCurrentRates(entry, type, settings)
       : priceAtSavedRates(entry, savedShift);
-  }
 
   const canBePriced = !form.problems.date && !form.problems.restMinutes;
   const shift = canBePriced ? price(form.typed.usesCurrentRates) : null;
@@ -57,8 +59,11 @@ export function useShiftEditor({ shiftId }) {
   async function chooseType(shiftTypeId) {
     if (shiftTypeId === shiftType.id) return;
     const chosen = findShiftType(shiftTypes, shiftTypeId);
-    form.change(withShiftType(form.typed, chosen));
-    if (savedShift) form.change({ usesCurrentRates: await questions.askToApplyRates(chosen) });
+    const usesCurrentRates = savedShift
+      ? await questions.askToApplyRates(chosen, price(false).pay, price(true, chosen).pay)
+      : true;
+    if (usesCurrentRates === null) return;
+    form.change({ ...withShiftType(form.typed, chosen), usesCurrentRates });
   }
 
   return {

@@ -37,7 +37,10 @@ export function ArchiveCard({ shiftType, form, onDone }) {
   }
 
   return (
-    <Card title={t('shiftType.archiveOrDelete')} subtitle={t('shiftType.archiveHint')}>
+    <Card
+      title={shiftType.archived ? t('shiftType.archived') : t('shiftType.archiveOrDelete')}
+      subtitle={t('shiftType.archiveHint')}
+    >
       <ActionButton
         icon={shiftType.archived ? 'archive-arrow-up-outline' : 'archive-arrow-down-outline'}
         label={shiftType.archived ? t('shiftType.restore') : t('shiftType.archive')}

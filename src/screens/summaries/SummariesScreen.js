@@ -7,8 +7,9 @@ import { RangeFields } from '../../components/RangeFields';
 import { SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
-import { groupByPeriod, monthOf, PERIOD_KINDS } from '../../domain/periods';
+import { groupByPeriod, monthOf } from '../../domain/periods';
 import { findRangeProblem } from '../../domain/ranges';
+import { useSettingChoices } from '../../hooks/useSettingChoices';
 import { useToday } from '../../hooks/useToday';
 import { PeriodCard } from './PeriodCard';
 
@@ -21,7 +22,10 @@ export function SummariesScreen() {
   const today = useToday();
   const [mode, setMode] = useState(settings.homePeriod);
   const [range, setRange] = useState(() => monthOf(today));
-  const modes = [...PERIOD_KINDS, 'range'];
+  const modes = [
+    ...useSettingChoices().homePeriod.options,
+    { value: 'range', label: t('summaries.range') },
+  ];
 
   const periods = useMemo(() => {
     if (mode === 'range') return findRangeProblem(range) ? [] : [range];
@@ -33,7 +37,7 @@ export function SummariesScreen() {
       <ChipChoice
         hidesLabel
         label={t('summaries.mode')}
-        options={modes.map((value) => ({ value, label: t(`summaries.modes.${value}`) }))}
+        options={modes}
         value={mode}
         onChange={setMode}
       />

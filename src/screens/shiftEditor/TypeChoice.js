@@ -1,12 +1,11 @@
 import { useTheme } from 'react-native-paper';
-import { Card } from '../../components/Card';
 import { ChipChoice } from '../../components/ChipChoice';
 import { KIND_ICONS } from '../../constants/kindIcons';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { typesOfferedFor } from '../../domain/shiftTypes';
 
-export function TypeCard({ savedShift, value, onChange }) {
+export function TypeChoice({ savedShift, value, onChange }) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const { shiftTypes } = useSavedData();
@@ -18,15 +17,13 @@ export function TypeCard({ savedShift, value, onChange }) {
   }));
 
   return (
-    <Card title={t('editor.type')}>
-      <ChipChoice
-        inPairs
-        hidesLabel
-        label={t('editor.type')}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </Card>
+    <ChipChoice
+      inPairs
+      hidesLabel
+      label={t('editor.type')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

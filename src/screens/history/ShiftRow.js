@@ -43,7 +43,7 @@ export const ShiftRow = memo(function ShiftRow({ shift, kind, onOpen, onDelete }
 });
 
 function Lines({ shift }) {
-  const { t, format } = useLocale();
+  const { format } = useLocale();
 
   return (
     <View style={styles.lines}>

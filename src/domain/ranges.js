@@ -1,5 +1,5 @@
 import { daysBetween } from './dates';
-import { shiftsInRange } from './timeline';
+import { oldestFirst, shiftsInRange } from './timeline';
 
 const MAX_RANGE_DAYS = 366;
 const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' };
@@ -16,4 +16,9 @@ export function findRangeProblem({ from, to }) {
 
 export function filterShifts(shifts, { from, to }) {
   return shiftsInRange(shifts, { from: from ?? ALL_TIME.from, to: to ?? ALL_TIME.to });
+}
+
+export function rangeSpanning(shifts) {
+  const ordered = oldestFirst(shifts);
+  return { from: ordered[0].date, to: ordered.at(-1).date };
 }

@@ -19,6 +19,10 @@ export function nameKey(name) {
   return name.trim().normalize('NFKC').toLowerCase();
 }
 
+export function indexByName(shiftTypes) {
+  return new Map(shiftTypes.map((shiftType) => [nameKey(shiftType.name), shiftType]));
+}
+
 export function findShiftType(shiftTypes, id) {
   return shiftTypes.find((shiftType) => shiftType.id === id);
 }

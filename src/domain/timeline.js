@@ -1,7 +1,7 @@
 import { daysBetween, plusDays } from './dates';
 import { MINUTES_PER_DAY, minutesSinceMidnight, spanMinutes } from './duration';
 
-export function compareStarts(one, other) {
+function compareStarts(one, other) {
   if (one.date !== other.date) return one.date < other.date ? -1 : 1;
   if (one.startTime !== other.startTime) return one.startTime < other.startTime ? -1 : 1;
   return 0;
@@ -9,6 +9,10 @@ export function compareStarts(one, other) {
 
 export function newestFirst(shifts) {
   return [...shifts].sort((one, other) => compareStarts(other, one));
+}
+
+export function oldestFirst(shifts) {
+  return [...shifts].sort(compareStarts);
 }
 
 export function shiftsInRange(shifts, { from, to }) {

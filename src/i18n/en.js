@@ -1,5 +1,6 @@
 export const en = {
   appName: 'Clockpenny',
+  nothingToExport: 'Nothing to export',
 
   tabs: { home: 'Home', history: 'History', summaries: 'Summaries', settings: 'Settings' },
   kinds: { day: 'Day', night: 'Night', mixed: 'Mixed', special: 'Special', custom: 'Custom' },
@@ -52,6 +53,7 @@ export const en = {
     totalHours: 'Total hours',
     sundayOrHolidayHours: 'Of which Sunday/holiday',
     pay: 'Pay',
+    payBeforeTax: 'Pay before tax',
     none: '—',
   },
 
@@ -79,31 +81,51 @@ export const en = {
     sundayMultiplier: 'Sunday multiplier',
     to: 'To',
     typeName: 'Name',
+    usageStatistics: 'Usage statistics',
+    usageStatisticsHint: 'Send counts and crash reports. Never your notes, rates or pay.',
     weekStart: 'Week starts on',
   },
 
   problems: {
+    ambiguousDate:
+      'The day and the month cannot be told apart in “%{text}”. Write dates like 2027-01-31.',
+    ambiguousNumber:
+      'The mark in “%{text}” could mean decimals or thousands. Write numbers like 1250.00.',
     blank: 'Fill this in.',
+    emptyCell: 'This cell is empty.',
+    fileTooLarge: 'This file is too large. A backup can be up to %{max} MB.',
+    lineTooLong: 'Line %{line} is too long to be part of a shift backup.',
     nameArchived: 'An archived type has this name. Restore it, or choose another name.',
     nameTaken: 'Another type has this name. Choose a different one.',
+    notABackup: 'Not a shift backup file',
     notADate: 'Use a real date, such as 2027-01-31.',
+    notAFlag: 'Use true or false.',
+    notAnInterval: 'Use one of %{intervals}.',
     notANumber: 'Use digits only, with no letters or symbols.',
+    notATime: 'Use a time from 00:00 to 23:59.',
+    notUtf8: 'This file is not UTF-8 text. Save it from your spreadsheet as CSV UTF-8.',
     notWhole: 'Use a whole number.',
     numberMissing: 'Enter a number.',
     outOfRange: 'Use a number from %{min} to %{max}.',
+    overtimePastWorked: 'Overtime cannot be longer than the time worked.',
     rangeBackwards: 'Choose a From date on or before the To date.',
     rangeTooLong: 'Choose a range of %{max} days or fewer.',
     restTooLong: 'Rest must be shorter than the shift: %{max} min at most.',
+    strayCells: 'This row has more cells than the header. Put a note with a comma in quotes.',
     thousandsSeparator: 'Leave out any thousands separator, and use “%{decimalMark}” for decimals.',
     tooLong: 'Use %{max} characters or fewer. This has %{length}.',
     tooManyDecimals: 'Use %{decimals} decimals or fewer.',
+    tooManyRows: 'This file has too many rows. A backup can have up to %{max}.',
+    unclosedQuote: 'A quotation mark on line %{line} is not closed at the end of its cell.',
   },
 
   failures: {
     delete: 'Could not delete. Nothing was changed. Try again.',
     deleteAll: 'Could not delete everything. Try again to finish.',
     export: 'Could not export the file. Nothing was lost. Try again.',
+    import: 'Could not finish the import. Check that your phone has free space, then import again.',
     picker: 'Could not open the picker. Try again.',
+    readFile: 'Could not read the file. Nothing was changed. Try again.',
     save: 'Could not save. Check that your phone has free space, then try again.',
   },
 
@@ -180,8 +202,19 @@ export const en = {
   summaries: {
     mode: 'Summary period',
     range: 'Range',
+    exportPdf: 'Export PDF',
     empty: 'Nothing to add up yet',
     emptyHint: 'Add a shift from Home, and its period appears here.',
+  },
+
+  report: {
+    title: 'Shift report',
+    page: 'Page %{page} of %{pages}',
+    byType: 'Totals by type',
+    type: 'Type',
+    times: 'Times',
+    flags: 'Sunday/holiday',
+    total: 'Total',
   },
 
   settings: {
@@ -219,6 +252,37 @@ export const en = {
     deleteTitle: 'Delete this shift type?',
     deleteMessage: 'No saved shift uses %{type}.',
     wasDeleted: 'Shift type deleted',
+  },
+
+  backup: {
+    title: 'Backup',
+    export: 'Export CSV',
+    exportHint: 'Every shift, in one file to keep',
+    import: 'Import CSV',
+    importHint: 'Add the shifts from a backup',
+  },
+
+  importPreview: {
+    title: 'Import preview',
+    hint: 'Nothing changes until you import. Duplicates are skipped.',
+    new: 'New',
+    duplicates: 'Duplicates',
+    invalid: 'Invalid',
+    newShifts: 'Shifts to add',
+    newTypes: 'Shift types to create',
+    mismatch: 'Worth a check',
+    mismatchHint:
+      'Here the hours or the pay do not follow from the row’s times and rates. They are imported as written.',
+    lines: { one: 'Line %{lines}', other: 'Lines %{lines}' },
+    more: 'and %{more} more',
+    invalidRows: 'Invalid rows',
+    invalidRowsHint: 'These are left out. Fix them in the file and import it again to add them.',
+    place: 'Line %{line}, column “%{column}”',
+    nothingNew: 'This file has no new shifts to add.',
+    confirm: { one: 'Import 1 shift', other: 'Import %{count} shifts' },
+    progress: '%{added} of %{total} added',
+    cutShort: '%{added} of %{total} added. Import again to add the rest.',
+    done: { one: '1 shift imported', other: '%{count} shifts imported' },
   },
 
   deleteAll: {

@@ -6,7 +6,14 @@ export const RATE = { min: 0, max: 100000, decimals: 4 };
 export const MULTIPLIER = { min: 0, max: 10, decimals: 4 };
 export const STANDARD_HOURS = { min: 0, max: 24, decimals: 2 };
 export const REST_MINUTES = { min: 0, max: MINUTES_PER_DAY - 1, decimals: 0 };
+export const SHIFT_MINUTES = { min: 0, max: MINUTES_PER_DAY, decimals: 0 };
+export const SHIFT_PAY = {
+  min: 0,
+  max: STANDARD_HOURS.max * RATE.max * MULTIPLIER.max,
+  decimals: 2,
+};
 
+export const MAX_ID_LENGTH = 64;
 export const MAX_NOTES_LENGTH = 500;
 export const MAX_TYPE_NAME_LENGTH = 30;
 export const MAX_CURRENCY_LENGTH = 4;

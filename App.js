@@ -6,6 +6,7 @@ import { ConfirmDialog } from './src/components/ConfirmDialog';
 import { DialogHost } from './src/components/DialogHost';
 import { Toast } from './src/components/Toast';
 import { AdaptersProvider } from './src/contexts/AdaptersContext';
+import { AnalyticsProvider } from './src/contexts/AnalyticsContext';
 import { AppearanceProvider } from './src/contexts/AppearanceProvider';
 import { ConfirmProvider } from './src/contexts/ConfirmContext';
 import { LocaleProvider } from './src/contexts/LocaleContext';
@@ -21,13 +22,15 @@ export function App({ adapters }) {
         <KeyboardProvider>
           <AdaptersProvider value={adapters}>
             <SavedDataProvider>
-              <LocaleProvider>
-                <AppearanceProvider>
-                  <CrashBoundary>
-                    <ScreensAndOverlays />
-                  </CrashBoundary>
-                </AppearanceProvider>
-              </LocaleProvider>
+              <AnalyticsProvider>
+                <LocaleProvider>
+                  <AppearanceProvider>
+                    <CrashBoundary>
+                      <ScreensAndOverlays />
+                    </CrashBoundary>
+                  </AppearanceProvider>
+                </LocaleProvider>
+              </AnalyticsProvider>
             </SavedDataProvider>
           </AdaptersProvider>
         </KeyboardProvider>

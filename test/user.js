@@ -1,6 +1,7 @@
 // What a user does and sees, found by role, label and text.
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { fakePickFile, fileHolding } from './fakes/fakeFiles';
 import { fakePicker } from './fakes/fakePicker';
 import { settle } from './launch';
 
@@ -73,4 +74,22 @@ export async function openNewestShift() {
 export async function openSetting(name) {
   await openTab('Settings');
   await tap(name);
+}
+
+export async function pickBackup(buttonName, content) {
+  fakePickFile.mockResolvedValueOnce(fileHolding(content));
+  await tap(buttonName);
+}
+
+export async function startImport(content) {
+  await openTab('Settings');
+  await pickBackup(/^Import CSV/, content);
+}
+
+export const confirmImport = () => tap(/^Import \d+ shifts?$/);
+
+export async function deleteAllData() {
+  await openSetting('Delete all data');
+  await type('Type DELETE to confirm', 'DELETE');
+  await tap('Delete');
 }

@@ -1,3 +1,5 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
 const namesByUrl = new Map();
 
 export const cacheFiles = {
@@ -19,4 +21,22 @@ export async function downloadFile({ uri }) {
   link.download = namesByUrl.get(uri);
   link.click();
   return true;
+}
+
+// A page cannot make a PDF, so the preview gives the report's HTML, to open and print.
+export function keepReportHtml(name, { html }) {
+  return cacheFiles.writeText(`${name}.html`, html);
+}
+
+export async function pickFile() {
+  const { canceled, assets } = await getDocumentAsync({ base64: false });
+  if (canceled) return null;
+
+  const [{ name, size, uri, file }] = assets;
+  return {
+    name,
+    size,
+    readBytes: () => file.arrayBuffer(),
+    discard: () => URL.revokeObjectURL(uri),
+  };
 }

@@ -1,8 +1,10 @@
 import { DateTimeInput } from './DateTimeInput';
-import { cacheFiles, downloadFile } from './files';
+import { cacheFiles, downloadFile, keepReportHtml, pickFile } from './files';
 
 export const browserStandIns = {
   cacheFiles,
+  pickFile,
+  printPdf: keepReportHtml,
   shareFile: downloadFile,
   dateTimePicker: { Wheel: DateTimeInput },
 };

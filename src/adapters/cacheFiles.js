@@ -3,7 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 // Exports go in the cache because that is the only private folder that Android can share from.
 const EXPORTS_FOLDER = 'Exports';
 
-function vacantExport(name) {
+// expo-print and expo-document-picker leave a file in theirs if the app is closed half way.
+const FOLDERS_WITH_USER_DATA = [EXPORTS_FOLDER, 'Print', 'DocumentPicker'];
+
+export function vacantExport(name) {
   const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
   folder.create({ idempotent: true });
   const file = new File(folder, name);
@@ -20,7 +23,9 @@ export const cacheFiles = {
   },
 
   async clear() {
-    const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
-    if (folder.exists) folder.delete();
+    for (const name of FOLDERS_WITH_USER_DATA) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
   },
 };

@@ -1,5 +1,4 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
 import { DAYS_PER_WEEK } from '../domain/dates';
 
 // The pickers deal in instants and the app in wall-clock text. They meet in UTC, which has no
@@ -15,7 +14,7 @@ function toText(mode, instant) {
   return mode === 'date' ? date : time.slice(0, 'HH:mm'.length);
 }
 
-function openDialog({ mode, value, uses24HourClock, weekStart }) {
+export function openDialog({ mode, value, uses24HourClock, weekStart }) {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
@@ -30,7 +29,7 @@ function openDialog({ mode, value, uses24HourClock, weekStart }) {
   });
 }
 
-function Wheel({ mode, value, onChange, isDark, language }) {
+export function Wheel({ mode, value, onChange, isDark, language }) {
   return (
     <NativePicker
       mode={mode}
@@ -44,6 +43,3 @@ function Wheel({ mode, value, onChange, isDark, language }) {
     />
   );
 }
-
-// Android has a dialog of its own. iOS has a view, which the app shows in a sheet.
-export const dateTimePicker = Platform.OS === 'android' ? { openDialog } : { Wheel };

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { cacheFiles } from './cacheFiles';
-import { dateTimePicker } from './dateTimePicker';
+import { openDialog, Wheel } from './dateTimePicker';
+import { pickFile } from './pickFile';
+import { printPdf } from './printPdf';
 import { readPhoneLocale } from './readPhoneLocale';
 
 // The adapters that work in Expo Go as well as in a build of the app. An entry point adds the rest.
@@ -9,6 +12,9 @@ export const phoneAdapters = {
   storage: AsyncStorage,
   newId: randomUUID,
   cacheFiles,
-  dateTimePicker,
+  // Android has a dialog of its own. iOS has a view, which the app shows in a sheet.
+  dateTimePicker: Platform.OS === 'android' ? { openDialog } : { Wheel },
+  pickFile,
+  printPdf,
   readPhoneLocale,
 };

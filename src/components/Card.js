@@ -4,11 +4,11 @@ import { RADIUS, SPACE } from '../constants/layout';
 import { QuietText } from './QuietText';
 
 // With `holdsRows`, the content runs from edge to edge, so that a pressed row lights up whole.
-export function Card({ title, subtitle, holdsRows, style, children }) {
+export function Card({ title, subtitle, holdsRows, isDense, style, children }) {
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.card }, style]}>
+    <View style={[styles.card, isDense && styles.dense, { backgroundColor: colors.card }, style]}>
       {title && (
         <View>
           <Text variant="titleMedium" role="heading">
@@ -29,5 +29,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)',
   },
+  dense: { gap: SPACE.small },
   rows: { marginHorizontal: -SPACE.medium, marginVertical: -SPACE.small },
 });

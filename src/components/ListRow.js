@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { ICON_SIZE, SPACE, TOUCH_TARGET } from '../constants/layout';
 import { QuietText } from './QuietText';
 
@@ -9,7 +9,8 @@ export function ListRow({
   label,
   value,
   isDestructive,
-  trailing,
+  isBusy,
+  trailing = <Chevron />,
   onPress,
   ...props
 }) {
@@ -20,6 +21,7 @@ export function ListRow({
     <TouchableRipple
       role="button"
       aria-label={value ? `${label}: ${value}` : label}
+      aria-busy={isBusy}
       onPress={() => onPress()}
       {...props}
     >
@@ -35,14 +37,15 @@ export function ListRow({
           </Text>
           {value && <QuietText>{value}</QuietText>}
         </View>
-        {trailing === undefined ? (
-          <Icon source="chevron-right" size={ICON_SIZE.large} color={colors.outline} />
-        ) : (
-          trailing
-        )}
+        {isBusy ? <ActivityIndicator size={ICON_SIZE.large} /> : trailing}
       </View>
     </TouchableRipple>
   );
+}
+
+function Chevron() {
+  const { colors } = useTheme();
+  return <Icon source="chevron-right" size={ICON_SIZE.large} color={colors.outline} />;
 }
 
 const styles = StyleSheet.create({

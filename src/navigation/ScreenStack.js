@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useLocale } from '../contexts/LocaleContext';
+import { ImportPreviewScreen } from '../screens/importPreview/ImportPreviewScreen';
 import { RatesScreen } from '../screens/rates/RatesScreen';
 import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
 import { ShiftTypeScreen } from '../screens/shiftType/ShiftTypeScreen';
@@ -50,6 +51,11 @@ export function ScreenStack() {
           })}
         />
         <Screen name="Rates" component={RatesScreen} options={{ title: t('rates.title') }} />
+        <Screen
+          name="ImportPreview"
+          component={ImportPreviewScreen}
+          options={{ title: t('importPreview.title') }}
+        />
       </Navigator>
     </NavigationContainer>
   );

@@ -12,3 +12,18 @@ export async function launch(options) {
   await user.finishSetup();
   return { page, user };
 }
+
+// A Day shift that pays 95.00 and a Night shift that pays 96.00, both in this week.
+export async function launchWithTwoShifts() {
+  const { page, user } = await launch();
+  await user.logShift({
+    shiftType: 'Day',
+    date: '2027-01-11',
+    start: '08:00',
+    end: '18:00',
+    rest: '60',
+    notes: '=Año, "nuevo" 😀',
+  });
+  await user.logShift({ shiftType: 'Night', date: '2027-01-12', start: '22:00', end: '06:00' });
+  return { page, user };
+}

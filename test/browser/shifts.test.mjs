@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { launch } from './launch.mjs';
-import { MONDAY_DAY, TUESDAY_NIGHT } from './user.mjs';
+import { launchWithTwoShifts } from './launch.mjs';
 
 test('a day and a night show the right pay after a reload', async () => {
-  const { page, user } = await launch();
-  await user.logShift(MONDAY_DAY);
-  await user.logShift(TUESDAY_NIGHT);
+  const { page, user } = await launchWithTwoShifts();
 
   await page.reload();
 
@@ -17,9 +14,7 @@ test('a day and a night show the right pay after a reload', async () => {
 });
 
 test('dragging a row to the left deletes it after a confirmation', async () => {
-  const { page, user } = await launch();
-  await user.logShift(MONDAY_DAY);
-  await user.logShift(TUESDAY_NIGHT);
+  const { page, user } = await launchWithTwoShifts();
   await user.openTab('History');
   const row = await page.getByLabel(/^Day shift on/).boundingBox();
 

@@ -16,6 +16,22 @@ export function userOf(page) {
       await user.tap('Done');
     },
 
+    async download(buttonName) {
+      const [download] = await Promise.all([page.waitForEvent('download'), user.tap(buttonName)]);
+      return download.path();
+    },
+
+    async pickFile(buttonName, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), user.tap(buttonName)]);
+      await chooser.setFiles(file);
+    },
+
+    async deleteAllData() {
+      await user.tap('Delete all data');
+      await user.type('Type DELETE to confirm', 'DELETE');
+      await user.tap('Delete');
+    },
+
     async finishSetup() {
       await user.type('Day: Hourly rate', '10');
       await user.type('Night: Hourly rate', '12');
@@ -23,31 +39,17 @@ export function userOf(page) {
       await user.tap('Save');
     },
 
-    async logShift({ shiftType, date, start, end, rest = '0', notes = '' }) {
+    async logShift({ shiftType, date, start, end, rest, notes }) {
       await user.tap('Add shift');
-      await user.choose(shiftType);
-      await user.pick('Date', date);
-      await user.pick('Start time', start);
-      await user.pick('End time', end);
-      await user.type('Rest (minutes)', rest);
-      await user.type('Notes', notes);
+      if (shiftType) await user.choose(shiftType);
+      if (date) await user.pick('Date', date);
+      if (start) await user.pick('Start time', start);
+      if (end) await user.pick('End time', end);
+      if (rest) await user.type('Rest (minutes)', rest);
+      if (notes) await user.type('Notes', notes);
       await user.tap('Save');
       await labelled('Notes').waitFor({ state: 'detached' });
     },
   };
   return user;
 }
-
-export const MONDAY_DAY = {
-  shiftType: 'Day',
-  date: '2027-01-11',
-  start: '08:00',
-  end: '18:00',
-  rest: '60',
-};
-export const TUESDAY_NIGHT = {
-  shiftType: 'Night',
-  date: '2027-01-12',
-  start: '22:00',
-  end: '06:00',
-};

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeAnalytics } from '../../dev/fakeAnalytics';
 import { US_PHONE } from '../builders';
 import { createFakeFiles } from './fakeFiles';
 import { fakePicker } from './fakePicker';
@@ -7,6 +8,8 @@ export function createFakeAdapters({ storage, phoneLocale }) {
   return {
     storage,
     newId: randomUUID,
+    analytics: createFakeAnalytics(),
+    watchForCrashes: jest.fn(),
     dateTimePicker: fakePicker,
     readPhoneLocale: () => ({ ...US_PHONE, ...phoneLocale }),
     ...createFakeFiles(),

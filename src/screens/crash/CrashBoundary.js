@@ -1,10 +1,17 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { ActionButton } from '../../components/ActionButton';
 import { TroublePage } from '../../components/TroublePage';
+import { useAnalytics } from '../../contexts/AnalyticsContext';
 import { useLocale } from '../../contexts/LocaleContext';
 
 export function CrashBoundary({ children }) {
-  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+  const { recordError } = useAnalytics();
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={recordError}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 function CrashScreen({ resetErrorBoundary }) {

@@ -19,7 +19,7 @@ export function MonthComparisonCard({ today }) {
   };
 
   return (
-    <Card title={t('home.comparison', monthNames)} style={styles.card}>
+    <Card isDense title={t('home.comparison', monthNames)}>
       <Comparison
         name="hours"
         figure={workedMinutes}
@@ -73,7 +73,6 @@ function Comparison({ name, figure, write, monthNames }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.small },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small },
   right: { flexGrow: 1, textAlign: 'right' },
 });

@@ -1,4 +1,5 @@
 import { Page } from '../../components/Page';
+import { BackupCard } from './BackupCard';
 import { PeriodsCard } from './PeriodsCard';
 import { RatesCard } from './RatesCard';
 import { ShiftTypesCard } from './ShiftTypesCard';
@@ -10,6 +11,7 @@ export function SettingsScreen() {
       <ShiftTypesCard />
       <RatesCard />
       <PeriodsCard />
+      <BackupCard />
       <YourDataCard />
     </Page>
   );

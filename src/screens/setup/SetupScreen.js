@@ -6,6 +6,7 @@ import { ChipChoice } from '../../components/ChipChoice';
 import { FormPage } from '../../components/FormPage';
 import { MultipliersCard, OvertimeAndCurrencyFields } from '../../components/RateFields';
 import { RateAndHoursFields } from '../../components/ShiftTypeFields';
+import { UsageStatisticsRow } from '../../components/UsageStatisticsRow';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useStore } from '../../contexts/SavedDataContext';
 import { findDayForm } from '../../domain/forms/setupForm';
@@ -38,6 +39,9 @@ export function SetupScreen() {
         <Card title={t('settings.hoursAndPeriods')}>
           <ChipChoice {...choices.intervalMinutes} {...form.field('intervalMinutes')} />
           <ChipChoice {...choices.homePeriod} {...form.field('homePeriod')} />
+        </Card>
+        <Card holdsRows title={t('settings.yourData')} subtitle={t('settings.storageText')}>
+          <UsageStatisticsRow {...form.field('analyticsEnabled')} />
         </Card>
       </FormPage>
     </SafeAreaView>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
+import { useAnalytics } from '../../contexts/AnalyticsContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData, useStore } from '../../contexts/SavedDataContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -20,6 +21,7 @@ export function useShiftEditor({ shiftId }) {
   const { newId } = useAdapters();
   const { t, decimalMark } = useLocale();
   const { settings, shiftTypes, shifts } = useSavedData();
+  const analytics = useAnalytics();
   const store = useStore();
   const toast = useToast();
   const [savedShift] = useState(() => shifts.find((shift) => shift.id === shiftId));
@@ -52,6 +54,7 @@ export function useShiftEditor({ shiftId }) {
   async function save() {
     const now = new Date().toISOString();
     await store.saveShift({ ...shift, createdAt: savedShift?.createdAt ?? now, updatedAt: now });
+    analytics.track('shift_saved');
     toast.success(t('editor.saved'));
     leave();
   }

@@ -1,14 +1,14 @@
-import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
 import { KindIcon } from '../../components/KindIcon';
-import { SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { kindOf } from '../../domain/shiftTypes';
 import { shiftsInRange } from '../../domain/timeline';
 import { totalsByType, totalsOf } from '../../domain/totals';
+import { useExportPdf } from './useExportPdf';
 
 export function PeriodCard({ period, mode }) {
   const { t, format } = useLocale();
@@ -16,15 +16,12 @@ export function PeriodCard({ period, mode }) {
   const inPeriod = shiftsInRange(shifts, period);
   const totals = totalsOf(inPeriod);
   const byType = totalsByType(inPeriod);
+  const exporting = useExportPdf(period, inPeriod);
   const title =
     mode === 'monthly' ? format.date(period.from, 'monthAndYear') : format.range(period);
 
   return (
-    <Card
-      title={title}
-      subtitle={t('figures.shiftCount', { count: totals.shiftCount })}
-      style={styles.card}
-    >
+    <Card title={title} subtitle={t('figures.shiftCount', { count: totals.shiftCount })} isDense>
       <FigureRow
         label={t('figures.regularHours')}
         value={format.hours(totals.regularMinutes)}
@@ -51,10 +48,13 @@ export function PeriodCard({ period, mode }) {
         />
       ))}
       <FigureRow isTotal label={t('figures.pay')} value={format.money(totals.pay)} tone="pay" />
+      <ActionButton
+        icon="file-export-outline"
+        label={t('summaries.exportPdf')}
+        accessibilityLabel={`${t('summaries.exportPdf')}: ${title}`}
+        isBusy={exporting.isRunning}
+        onPress={exporting.run}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACE.small },
-});

@@ -83,6 +83,19 @@ export function createStore(storage, dispatch) {
     dispatch({ type: 'shiftsRemoved', ids: [id] });
   }
 
+  async function importShifts({ addedTypes, shifts }) {
+    if (addedTypes.length > 0) await writeShiftTypes([...stored.shiftTypes, ...addedTypes]);
+
+    const storedIds = new Set(stored.pages.flat().map((shift) => shift.id));
+    const waiting = shifts.filter((shift) => !storedIds.has(shift.id));
+    while (waiting.length > 0) {
+      const page = pageWithRoom();
+      const batch = waiting.splice(0, PAGE_SIZE - page.shifts.length);
+      await writePage(page.index, [...page.shifts, ...batch]);
+      dispatch({ type: 'shiftsStored', shifts: batch });
+    }
+  }
+
   async function deleteAll() {
     while (stored.pages.length > 0) {
       await storage.removeItem(pageKey(stored.pages.length - 1));
@@ -109,6 +122,8 @@ export function createStore(storage, dispatch) {
     deleteShiftType: queued((id) => writeShiftTypes(without(stored.shiftTypes, id))),
     saveShift: queued(saveShift),
     deleteShift: queued(deleteShift),
+    importShifts: queued(importShifts),
     deleteAll: queued(deleteAll),
+    currentSettings: () => stored?.settings,
   };
 }

@@ -1,0 +1,24 @@
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useAnalytics } from '../../contexts/AnalyticsContext';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useLongTask } from '../../hooks/useLongTask';
+import { buildReport } from '../../services/report/buildReport';
+
+export function useExportPdf(range, shifts) {
+  const { printPdf, shareFile } = useAdapters();
+  const analytics = useAnalytics();
+  const locale = useLocale();
+  const toast = useToast();
+
+  return useLongTask(async () => {
+    if (shifts.length === 0) {
+      toast.notice(locale.t('nothingToExport'));
+      return;
+    }
+    const name = `clockpenny-${range.from}-to-${range.to}.pdf`;
+    const uri = await printPdf(name, buildReport({ range, shifts }, locale));
+    const wasShared = await shareFile({ uri, mimeType: 'application/pdf' });
+    if (wasShared) analytics.track('pdf_exported', { shifts: shifts.length });
+  }, locale.t('failures.export'));
+}

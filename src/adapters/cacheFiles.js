@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 // Exports go in the cache because that is the only private folder that Android can share from.
 const EXPORTS_FOLDER = 'Exports';
 
-// expo-print and expo-document-picker leave a file in theirs if the app is closed half way.
-const FOLDERS_WITH_USER_DATA = [EXPORTS_FOLDER, 'Print', 'DocumentPicker'];
+// expo-print leaves a report in its own folder if the app is closed half way.
+const FOLDERS_WITH_USER_DATA = [EXPORTS_FOLDER, 'Print'];
 
 export function vacantExport(name) {
   const folder = new Directory(Paths.cache, EXPORTS_FOLDER);

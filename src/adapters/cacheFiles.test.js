@@ -17,14 +17,11 @@ test('a full disk rejects', async () => {
   await expect(cacheFiles.writeText('backup.csv', 'text')).rejects.toThrow('No space left');
 });
 
-test.each(['Exports', 'Print', 'DocumentPicker'])(
-  'clearing deletes files in %s',
-  async (folder) => {
-    const file = new File(Paths.cache, folder, 'left-behind');
-    file.create({ intermediates: true });
+test.each(['Exports', 'Print'])('clearing deletes files in %s', async (folder) => {
+  const file = new File(Paths.cache, folder, 'left-behind');
+  file.create({ intermediates: true });
 
-    await cacheFiles.clear();
+  await cacheFiles.clear();
 
-    expect(file.exists).toBe(false);
-  },
-);
+  expect(file.exists).toBe(false);
+});

@@ -1,14 +1,24 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-// Resolves to null if the user cancels. The picker leaves a copy in the cache, which `discard`
-// deletes.
+// Resolves to null if the user cancels.
 export async function pickFile() {
-  // Android labels CSV files with several types, and greys out any that were not asked for.
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const { canceled, assets } = await getDocumentAsync({
+    // Android labels CSV files with several types, and greys out any that were not asked for.
+    type: '*/*',
+    // A copy would be made in full before the file's size could be checked.
+    copyToCacheDirectory: false,
+  });
   if (canceled) return null;
 
   const [{ name, uri }] = assets;
-  const copy = new File(uri);
-  return { name, size: copy.size, readBytes: () => copy.bytes(), discard: () => copy.delete() };
+  const file = new File(uri);
+
+  // iOS always hands over a copy. Android hands over the user's own file, which must stay.
+  function discard() {
+    if (Platform.OS === 'ios') file.delete();
+  }
+
+  return { name, size: file.size, readBytes: () => file.bytes(), discard };
 }

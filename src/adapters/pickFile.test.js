@@ -1,17 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { pickFile } from './pickFile';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 function letUserPick(text) {
-  const copy = new File(Paths.cache, 'copy.csv');
-  copy.write(text);
+  const file = new File(Paths.cache, 'a.csv');
+  file.write(text);
   getDocumentAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ name: 'a.csv', uri: copy.uri }],
+    assets: [{ name: 'a.csv', uri: file.uri }],
   });
-  return copy;
+  return file;
 }
 
 test('a cancel gives null', async () => {
@@ -32,10 +33,10 @@ test('the size comes from the file, since the picker may not give one', async ()
   expect((await pickFile()).size).toBe(3);
 });
 
-test('discarding deletes the picker’s copy', async () => {
-  const copy = letUserPick('abc');
+test('discarding deletes iOS’s copy, and never Android’s original', async () => {
+  const file = letUserPick('abc');
 
   (await pickFile()).discard();
 
-  expect(copy.exists).toBe(false);
+  expect(file.exists).toBe(Platform.select({ ios: false, android: true }));
 });

@@ -44,7 +44,7 @@ export const en = {
 
   figures: {
     shifts: 'Shifts',
-    shiftCount: { one: '1 shift', other: '%{count} shifts' },
+    shiftCount: { one: '1 shift', other: '%{number} shifts' },
     hours: 'Hours',
     worked: 'Worked',
     overtime: 'Overtime',
@@ -103,7 +103,8 @@ export const en = {
     notAnInterval: 'Use one of %{intervals}.',
     notANumber: 'Use digits only, with no letters or symbols.',
     notATime: 'Use a time from 00:00 to 23:59.',
-    notUtf8: 'This file is not UTF-8 text. Save it from your spreadsheet as CSV UTF-8.',
+    notUtf8:
+      'Not a shift backup file, or not UTF-8 text. From a spreadsheet, save it as CSV UTF-8.',
     notWhole: 'Use a whole number.',
     numberMissing: 'Enter a number.',
     outOfRange: 'Use a number from %{min} to %{max}.',
@@ -111,7 +112,7 @@ export const en = {
     rangeBackwards: 'Choose a From date on or before the To date.',
     rangeTooLong: 'Choose a range of %{max} days or fewer.',
     restTooLong: 'Rest must be shorter than the shift: %{max} min at most.',
-    strayCells: 'This row has more cells than the header. Put a note with a comma in quotes.',
+    strayCells: 'This row has more cells than the header. Put any value with a comma in quotes.',
     thousandsSeparator: 'Leave out any thousands separator, and use “%{decimalMark}” for decimals.',
     tooLong: 'Use %{max} characters or fewer. This has %{length}.',
     tooManyDecimals: 'Use %{decimals} decimals or fewer.',
@@ -264,7 +265,7 @@ export const en = {
 
   importPreview: {
     title: 'Import preview',
-    hint: 'Nothing changes until you import. Duplicates are skipped.',
+    hint: 'Only new shifts are added. The ones you have stay as they are.',
     new: 'New',
     duplicates: 'Duplicates',
     invalid: 'Invalid',
@@ -277,12 +278,13 @@ export const en = {
     more: 'and %{more} more',
     invalidRows: 'Invalid rows',
     invalidRowsHint: 'These are left out. Fix them in the file and import it again to add them.',
-    place: 'Line %{line}, column “%{column}”',
+    line: 'Line %{line}',
+    lineAndColumn: 'Line %{line}, column “%{column}”',
     nothingNew: 'This file has no new shifts to add.',
-    confirm: { one: 'Import 1 shift', other: 'Import %{count} shifts' },
+    confirm: { one: 'Import 1 shift', other: 'Import %{number} shifts' },
     progress: '%{added} of %{total} added',
     cutShort: '%{added} of %{total} added. Import again to add the rest.',
-    done: { one: '1 shift imported', other: '%{count} shifts imported' },
+    done: { one: '1 shift imported', other: '%{number} shifts imported' },
   },
 
   deleteAll: {

@@ -13,6 +13,8 @@ export function createLocale({ phoneLocale, language, currencySymbol }) {
       ...createNumberFormats({ ...phoneLocale, currencySymbol, t }),
       ...createDateFormats({ ...phoneLocale, dateLocale: DATE_LOCALES[language], t }),
       problem: ({ code, ...details }) => t(`problems.${code}`, details),
+      placeInFile: ({ line, column }) =>
+        t(column ? 'importPreview.lineAndColumn' : 'importPreview.line', { line, column }),
     },
   };
 }

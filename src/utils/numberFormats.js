@@ -25,6 +25,7 @@ export function createNumberFormats({ decimalMark, groupMark, currencySymbol, t 
 
   return {
     number: (number) => write(PLAIN, number),
+    count: (key, count) => t(key, { count, number: write(PLAIN, count) }),
     money: (amount) => currencySymbol + write(MONEY, amount),
     rate: (rate) => currencySymbol + write(RATE, rate),
     percent: (percent) => t('units.percent', { percent: write(PERCENT, percent) }),

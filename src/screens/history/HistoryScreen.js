@@ -12,7 +12,7 @@ import { ShiftList } from './ShiftList';
 const NO_FILTER = { from: null, to: null };
 
 export function HistoryScreen({ navigation, route }) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { shifts } = useSavedData();
   const filter = route.params?.filter ?? NO_FILTER;
   const setFilter = (range) => navigation.setParams({ filter: range });
@@ -26,7 +26,7 @@ export function HistoryScreen({ navigation, route }) {
         {(filter.from || filter.to) && (
           <View style={styles.result}>
             <QuietText variant="bodyMedium">
-              {!problem && t('figures.shiftCount', { count: shown.length })}
+              {!problem && format.count('figures.shiftCount', shown.length)}
             </QuietText>
             <ActionButton
               mode="text"

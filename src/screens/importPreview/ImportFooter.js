@@ -36,7 +36,7 @@ export function ImportFooter({ preview }) {
       {wasCutShort && <Note tone="warning" text={t('importPreview.cutShort', counts)} />}
       <ActionButton
         mode="contained"
-        label={t('importPreview.confirm', { count: wasCutShort ? total - added : total })}
+        label={format.count('importPreview.confirm', wasCutShort ? total - added : total)}
         isBusy={isRunning}
         disabled={added === total}
         onPress={run}

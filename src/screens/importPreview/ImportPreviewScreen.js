@@ -23,11 +23,11 @@ export function ImportPreviewScreen({ route }) {
 }
 
 function InvalidRow({ line, column, problem }) {
-  const { t, format } = useLocale();
+  const { format } = useLocale();
 
   return (
     <View accessible style={styles.row}>
-      <Figure tone="error">{t('importPreview.place', { line, column })}</Figure>
+      <Figure tone="error">{format.placeInFile({ line, column })}</Figure>
       <Text variant="bodyMedium">{format.problem(problem)}</Text>
     </View>
   );

@@ -12,7 +12,7 @@ export function useImport(preview) {
   const navigation = useNavigation();
   const { newId } = useAdapters();
   const analytics = useAnalytics();
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { shifts, shiftTypes } = useSavedData();
   const store = useStore();
   const toast = useToast();
@@ -30,7 +30,7 @@ export function useImport(preview) {
       duplicates: preview.duplicateRows.length,
       invalid: preview.invalidRows.length,
     });
-    toast.success(t('importPreview.done', { count: total }));
+    toast.success(format.count('importPreview.done', total));
     if (navigation.isFocused()) navigation.goBack();
   }, t('failures.import'));
 

@@ -21,7 +21,7 @@ export function PeriodCard({ period, mode }) {
     mode === 'monthly' ? format.date(period.from, 'monthAndYear') : format.range(period);
 
   return (
-    <Card title={title} subtitle={t('figures.shiftCount', { count: totals.shiftCount })} isDense>
+    <Card title={title} subtitle={format.count('figures.shiftCount', totals.shiftCount)} isDense>
       <FigureRow
         label={t('figures.regularHours')}
         value={format.hours(totals.regularMinutes)}

@@ -32,10 +32,14 @@ export function* parseCsv(text, delimiter, firstLine = 1) {
     const content = text.slice(position, end);
     position = end + 1;
 
-    // Text after it shows that this mark opens a later cell, and that rows would be swallowed.
-    if (!isBlank(take(restOfCell))) throw new BackupError('unclosedQuote', { line });
-    line += content.split(LINE_END).length - 1;
-    return content.replaceAll('""', '"');
+    const textAfter = take(restOfCell);
+    if (isBlank(textAfter)) {
+      line += content.split(LINE_END).length - 1;
+      return content.replaceAll('""', '"');
+    }
+    // The cell was not quoted after all. If it ran over a line end, it has swallowed rows.
+    if (LINE_END.test(content)) throw new BackupError('unclosedQuote', { line });
+    return `"${content}"${textAfter}`;
   }
 
   function readRecord() {

@@ -13,8 +13,8 @@ test.each(['\n', '\r\n', '\r'])('%j ends a record', (lineEnd) => {
   expect(cellsOf(`a${lineEnd}b${lineEnd}`)).toEqual([['a'], ['b']]);
 });
 
-test('a quote inside a bare cell is text', () => {
-  expect(cellsOf('a 2" pipe,b')).toEqual([['a 2" pipe', 'b']]);
+test.each(['a 2" pipe', '"Big" day'])('the quotes in the bare cell %s are text', (cell) => {
+  expect(cellsOf(`${cell},b`)).toEqual([[cell, 'b']]);
 });
 
 test('a record is numbered by the line on which it starts', () => {

@@ -11,9 +11,14 @@ test.each([
   [{ interval: '20' }, 'interval', 'notAnInterval'],
   [{ restMinutes: '480' }, 'restMinutes', 'restTooLong'],
   [{ overtimeMinutes: '481' }, 'overtimeMinutes', 'overtimePastWorked'],
-  [{ notes: 'ward 4,12' }, 'notes', 'strayCells'],
 ])('a row with %j is invalid in column %s', (cells, column, code) => {
   expect(previewOf(csvOf([cells])).invalidRows).toMatchObject([{ column, problem: { code } }]);
+});
+
+test('a row with more cells than the header is invalid', () => {
+  const { invalidRows } = previewOf(csvOf([{ pay: '80,50' }]));
+
+  expect(invalidRows[0].problem.code).toBe('strayCells');
 });
 
 test('an invalid row is listed by its line, after a note of two lines', () => {

@@ -69,7 +69,8 @@ test.each([
   ['VERDADERO', true],
   ['1', true],
   ['FALSO', false],
+  ['', false],
   ['maybe', 'notAFlag'],
-])('the flag %s reads as %s', (text, reading) => {
+])('the flag %j reads as %s', (text, reading) => {
   expect(readColumn('holiday', 'isHoliday', [text])).toEqual([reading]);
 });

@@ -25,3 +25,7 @@ export async function shownAfterRestart(storage) {
 }
 
 export const isWrite = ({ call }) => call !== 'getItem';
+
+export async function newestStoredShift(storage) {
+  return (await shownAfterRestart(storage)).shifts[0];
+}

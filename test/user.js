@@ -93,3 +93,11 @@ export async function deleteAllData() {
   await type('Type DELETE to confirm', 'DELETE');
   await tap('Delete');
 }
+
+export async function moveToNewPhone({ sharedFiles }) {
+  await openSetting(/^Export CSV/);
+  await deleteAllData();
+  await pickBackup('Restore from a backup', sharedFiles.at(-1).text);
+  await tap('Save');
+  await confirmImport();
+}

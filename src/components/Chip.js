@@ -3,7 +3,16 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { ICON_SIZE, RADIUS, SPACE, TOUCH_TARGET } from '../constants/layout';
 
 // Paper's chip is 32 points high and cuts a long label off; this one fits a thumb and wraps.
-export function Chip({ label, icon, iconColor, isSelected, role = 'button', onPress, style }) {
+export function Chip({
+  label,
+  detail,
+  icon,
+  iconColor,
+  isSelected,
+  role = 'button',
+  onPress,
+  style,
+}) {
   const { colors } = useTheme();
   const color = isSelected ? colors.onPrimary : colors.onSurface;
   const look = isSelected
@@ -14,18 +23,25 @@ export function Chip({ label, icon, iconColor, isSelected, role = 'button', onPr
     <TouchableRipple
       borderless
       role={role}
-      aria-label={label}
+      aria-label={detail ? `${label} ${detail}` : label}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, look, style]}
     >
-      <View style={styles.content}>
-        {icon && (
-          <Icon source={icon} size={ICON_SIZE.medium} color={isSelected ? color : iconColor} />
+      <View>
+        <View style={styles.content}>
+          {icon && (
+            <Icon source={icon} size={ICON_SIZE.medium} color={isSelected ? color : iconColor} />
+          )}
+          <Text variant="labelLarge" style={[styles.label, { color }]}>
+            {label}
+          </Text>
+        </View>
+        {detail && (
+          <Text variant="bodySmall" style={[styles.detail, { color }]}>
+            {detail}
+          </Text>
         )}
-        <Text variant="labelLarge" style={[styles.label, { color }]}>
-          {label}
-        </Text>
       </View>
     </TouchableRipple>
   );
@@ -48,4 +64,5 @@ const styles = StyleSheet.create({
     gap: SPACE.small,
   },
   label: { flexShrink: 1 },
+  detail: { textAlign: 'center' },
 });

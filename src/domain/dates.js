@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { isSunday } from 'date-fns/isSunday';
 import { isValid } from 'date-fns/isValid';
@@ -18,6 +19,7 @@ export const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const toText = (instant) => formatISO(instant, { representation: 'date' });
 
 export const localDate = toText;
+export const wallClock = (instant) => ({ date: toText(instant), time: format(instant, 'HH:mm') });
 export const isRealDate = (text) => DATE_PATTERN.test(text) && isValid(parseISO(text));
 export const fallsOnSunday = (date) => isSunday(parseISO(date));
 export const plusDays = (date, days) => toText(addDays(parseISO(date), days));

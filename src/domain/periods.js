@@ -35,6 +35,15 @@ export function periodOf(date, kind, settings) {
   return PERIOD_FINDERS[kind](date, settings);
 }
 
+// Oldest first, ending with the period that holds the date.
+export function periodsUpTo(date, count, kind, settings) {
+  const periods = [periodOf(date, kind, settings)];
+  while (periods.length < count) {
+    periods.unshift(periodOf(plusDays(periods[0].from, -1), kind, settings));
+  }
+  return periods;
+}
+
 // Takes shifts newest first, and gives the periods that hold any in the same order.
 export function groupByPeriod(shifts, kind, settings) {
   const groups = [];

@@ -1,14 +1,20 @@
-import { daysBetween } from './dates';
+import { daysBetween, plusDays } from './dates';
 import { oldestFirst, shiftsInRange } from './timeline';
 
 const MAX_RANGE_DAYS = 366;
 const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' };
 
+const dayCountOf = ({ from, to }) => daysBetween(from, to) + 1;
+
+export function datesIn(range) {
+  return Array.from({ length: dayCountOf(range) }, (_, index) => plusDays(range.from, index));
+}
+
 // History's filter may leave either end open, as null.
 export function findRangeProblem({ from, to }) {
   if (!from || !to) return null;
   if (from > to) return { code: 'rangeBackwards' };
-  if (daysBetween(from, to) + 1 > MAX_RANGE_DAYS) {
+  if (dayCountOf({ from, to }) > MAX_RANGE_DAYS) {
     return { code: 'rangeTooLong', max: MAX_RANGE_DAYS };
   }
   return null;

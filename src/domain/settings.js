@@ -13,5 +13,6 @@ export function defaultSettings({ today, weekStart }) {
     weekStart,
     biweeklyAnchor: firstOfWeek(today, weekStart),
     analyticsEnabled: false,
+    lastBackupDate: null,
   };
 }

@@ -4,7 +4,13 @@ export const en = {
 
   tabs: { home: 'Home', history: 'History', summaries: 'Summaries', settings: 'Settings' },
   kinds: { day: 'Day', night: 'Night', mixed: 'Mixed', special: 'Special', custom: 'Custom' },
-  days: { monday: 'Monday', sunday: 'Sunday', holiday: 'Holiday' },
+  days: {
+    monday: 'Monday',
+    sunday: 'Sunday',
+    holiday: 'Holiday',
+    today: 'Today',
+    yesterday: 'Yesterday',
+  },
   periodKinds: {
     weekly: 'Weekly',
     biweekly: 'Bi-weekly',
@@ -36,7 +42,12 @@ export const en = {
     dayAndDate: 'EEE, MMM d, yyyy',
     dayAndMonth: 'MMM d',
     weekdayAndDay: 'EEE, MMM d',
+    weekday: 'EEE',
+    day: 'd',
     month: 'LLLL',
+    shortMonth: 'LLL',
+    monthInitial: 'LLLLL',
+    year: 'yyyy',
     monthAndYear: 'LLLL yyyy',
     spoken: 'EEEE, MMMM d, yyyy',
     twelveHourTime: 'h:mm a',
@@ -139,6 +150,16 @@ export const en = {
     remove: 'Remove',
   },
 
+  restore: {
+    action: 'Restore from a backup',
+    another: 'Choose another file',
+    found: { one: '1 shift to restore', other: '%{number} shifts to restore' },
+    check: 'The rates below come from its newest shifts. Check them, then save.',
+    notHeld: 'A backup does not hold your currency, periods or week start.',
+    empty: 'This backup has no shifts in it.',
+    allInvalid: 'No shift in this file can be read. %{place}: %{problem}',
+  },
+
   home: {
     current: {
       weekly: 'This week',
@@ -146,6 +167,11 @@ export const en = {
       monthly: 'This month',
     },
     empty: 'No shifts yet — add your first one',
+    usualShifts: 'Log a usual shift',
+    days: 'This week, day by day',
+    daySpoken: '%{day}: %{work}',
+    todaySpoken: 'Today, %{day}: %{work}',
+    noShift: 'no shift',
     comparison: '%{currentMonth} vs. %{previousMonth}',
     previousMonth: '%{previous} in %{previousMonth}',
     comparisonSpoken:
@@ -158,6 +184,7 @@ export const en = {
     when: 'When',
     details: 'Details',
     endsNextDay: 'Ends next day',
+    notStarted: 'This shift has not started yet. For last night’s, choose Yesterday.',
     overlap: 'Overlaps your %{type} shift on %{date}, %{times}',
     rounded: '%{exact} rounded to %{rounded}',
     payAtSavedRates: 'Pay at saved rates',
@@ -204,6 +231,10 @@ export const en = {
     mode: 'Summary period',
     range: 'Range',
     exportPdf: 'Export PDF',
+    chart: 'Hours in the last %{periods} periods',
+    regularKey: 'Regular',
+    overtimeKey: 'Overtime, on top',
+    barSpoken: '%{period}: %{regular} regular, %{overtime} overtime',
     empty: 'Nothing to add up yet',
     emptyHint: 'Add a shift from Home, and its period appears here.',
   },
@@ -258,7 +289,8 @@ export const en = {
   backup: {
     title: 'Backup',
     export: 'Export CSV',
-    exportHint: 'Every shift, in one file to keep',
+    lastExported: 'Last exported %{date}',
+    neverExported: 'No backup exported yet',
     import: 'Import CSV',
     importHint: 'Add the shifts from a backup',
   },

@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import { useState } from 'react';
 import { useSavedData } from '../contexts/SavedDataContext';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { UnreadableDataScreen } from '../screens/unreadableData/UnreadableDataScreen';
@@ -8,10 +9,11 @@ import { ScreenStack } from './ScreenStack';
 export function Root() {
   const { status, settings } = useSavedData();
   const [areFontsLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  const [pendingImport, setPendingImport] = useState(null);
   const isLoading = status === 'opening' || !(areFontsLoaded || fontError);
 
   if (isLoading) return null;
   if (status === 'unreadable') return <UnreadableDataScreen />;
-  if (!settings) return <SetupScreen />;
-  return <ScreenStack />;
+  if (!settings) return <SetupScreen onImportPending={setPendingImport} />;
+  return <ScreenStack pendingImport={pendingImport} />;
 }

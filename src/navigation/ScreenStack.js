@@ -28,12 +28,21 @@ function toNavigationTheme({ dark, colors }) {
   };
 }
 
-export function ScreenStack() {
+// After a restore, the app opens on the backup's import preview.
+function firstScreens(pendingImport) {
+  if (!pendingImport) return undefined;
+  return { routes: [{ name: 'Tabs' }, { name: 'ImportPreview', params: pendingImport }] };
+}
+
+export function ScreenStack({ pendingImport }) {
   const { t } = useLocale();
   const theme = useTheme();
 
   return (
-    <NavigationContainer theme={toNavigationTheme(theme)}>
+    <NavigationContainer
+      theme={toNavigationTheme(theme)}
+      initialState={firstScreens(pendingImport)}
+    >
       <Navigator screenOptions={SCREEN_OPTIONS}>
         <Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         <Screen

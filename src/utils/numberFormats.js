@@ -30,6 +30,7 @@ export function createNumberFormats({ decimalMark, groupMark, currencySymbol, t 
     rate: (rate) => currencySymbol + write(RATE, rate),
     percent: (percent) => t('units.percent', { percent: write(PERCENT, percent) }),
     hours: (minutes) => t('units.hours', { hours: write(HOURS, minutes / MINUTES_PER_HOUR) }),
+    wholeHours: (minutes) => write(PLAIN, Math.round(minutes / MINUTES_PER_HOUR)),
     duration,
   };
 }

@@ -72,3 +72,20 @@ describe.each([
     expect(screen.getByText(/^Could not export the file/)).toBeOnTheScreen();
   });
 });
+
+test('Settings shows when a backup was last exported', async () => {
+  await launch({ shifts: [buildShift()] });
+
+  await exportCsv();
+
+  expect(screen.getByText('Last exported Jan 14, 2027')).toBeOnTheScreen();
+});
+
+test('a cancelled share does not count as a backup', async () => {
+  const { shareFile } = await launch({ shifts: [buildShift()] });
+  shareFile.mockResolvedValueOnce(false);
+
+  await exportCsv();
+
+  expect(screen.getByText('No backup exported yet')).toBeOnTheScreen();
+});

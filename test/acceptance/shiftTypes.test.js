@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildNightShift, DAY, NIGHT } from '../builders';
 import { launch } from '../launch';
 import { button, labelled, openSetting, openTab, startShift, tap, type } from '../user';
@@ -28,7 +28,7 @@ test('an archived type is not offered for a new shift', async () => {
   await openTab('Home');
   await tap('Add shift');
 
-  expect(screen.getByRole('radio')).toHaveAccessibleName('Day');
+  expect(within(labelled('Shift type')).getByRole('radio')).toHaveAccessibleName('Day');
 });
 
 test('an archived type can be restored', async () => {

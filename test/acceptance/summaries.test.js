@@ -51,3 +51,18 @@ describe('Range', () => {
     expect(screen.getByText('Choose a range of 366 days or fewer.')).toBeOnTheScreen();
   });
 });
+
+describe('the chart', () => {
+  beforeEach(async () => {
+    await launch({ shifts: [buildShift({ endTime: '18:00' })] });
+    await openTab('Summaries');
+  });
+
+  test('has twelve bars, empty periods included', () => {
+    expect(screen.getAllByRole('img', { name: / regular, / })).toHaveLength(12);
+  });
+
+  test('speaks each bar’s period and hours', () => {
+    expect(labelled('Jan 11 – Jan 17, 2027: 8 h regular, 2 h overtime')).toBeOnTheScreen();
+  });
+});

@@ -14,8 +14,8 @@ export async function launch(options) {
 }
 
 // A Day shift that pays 95.00 and a Night shift that pays 96.00, both in this week.
-export async function launchWithTwoShifts() {
-  const { page, user } = await launch();
+export async function launchWithTwoShifts(options) {
+  const { page, user } = await launch(options);
   await user.logShift({
     shiftType: 'Day',
     date: '2027-01-11',

@@ -27,3 +27,13 @@ test('dragging a row to the left deletes it after a confirmation', async () => {
 
   assert.equal(await user.read(/^January 2027/), 'January 2027: 8 h, $96.00');
 });
+
+test('at 360×640, Home’s figures end above "Add shift" without scrolling', async () => {
+  const { page } = await launchWithTwoShifts({ viewport: { width: 360, height: 640 } });
+
+  const lastFigure = await page.getByLabel('Overtime: 1 h').boundingBox();
+  const addShift = await page.getByRole('button', { name: 'Add shift' }).boundingBox();
+
+  assert.ok(lastFigure.y + lastFigure.height < addShift.y);
+  assert.ok(addShift.y + addShift.height < 640);
+});

@@ -1,19 +1,20 @@
 import { isRealDate } from '../dates';
+import { lastTimesOf } from '../habits';
 import { checkLength, checkRestFits, MAX_NOTES_LENGTH, REST_MINUTES } from '../validation/limits';
 import { accept, combine, refuse } from '../validation/readings';
 import { readNumberOr } from '../validation/typedNumbers';
 
-const FIRST_TIMES = { startTime: '09:00', endTime: '17:00' };
-
-export function startShiftForm(date, shiftType) {
+export function startShiftForm(date, { shiftType, startTime, endTime, restMinutes }) {
   return {
     date,
-    ...FIRST_TIMES,
+    startTime,
+    endTime,
     shiftTypeId: shiftType.id,
     shiftTypeName: shiftType.name,
-    restMinutes: String(shiftType.defaultRestMinutes),
+    restMinutes: String(restMinutes),
     isHoliday: false,
     notes: '',
+    areTimesChosen: false,
     isRestChosen: false,
     usesCurrentRates: true,
   };
@@ -29,15 +30,18 @@ export function fillShiftForm(shift) {
     restMinutes: String(shift.restMinutes),
     isHoliday: shift.isHoliday,
     notes: shift.notes,
+    areTimesChosen: true,
     isRestChosen: true,
     usesCurrentRates: false,
   };
 }
 
-// A type brings its own rest, but never over one that the user chose.
-export function withShiftType(form, shiftType) {
+// A type brings its last times and its own rest, but never over what the user chose.
+export function withShiftType(form, shiftType, shifts) {
+  const times = form.areTimesChosen ? null : lastTimesOf(shiftType, shifts);
   return {
     ...form,
+    ...times,
     shiftTypeId: shiftType.id,
     shiftTypeName: shiftType.name,
     restMinutes: form.isRestChosen ? form.restMinutes : String(shiftType.defaultRestMinutes),

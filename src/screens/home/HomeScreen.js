@@ -8,6 +8,8 @@ import { useSavedData } from '../../contexts/SavedDataContext';
 import { useToday } from '../../hooks/useToday';
 import { CurrentPeriod } from './CurrentPeriod';
 import { MonthComparisonCard } from './MonthComparisonCard';
+import { ThisWeek } from './ThisWeek';
+import { UsualShifts } from './UsualShifts';
 
 export function HomeScreen({ navigation }) {
   const { t } = useLocale();
@@ -20,6 +22,8 @@ export function HomeScreen({ navigation }) {
       <Page style={styles.page}>
         <CurrentPeriod today={today} />
         {shifts.length === 0 && <EmptyState icon="clock-plus-outline" text={t('home.empty')} />}
+        <UsualShifts />
+        <ThisWeek today={today} />
         <MonthComparisonCard today={today} />
       </Page>
       <FAB

@@ -9,8 +9,9 @@ import { useExportCsv } from './useExportCsv';
 
 export function BackupCard() {
   const navigation = useNavigation();
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const savedData = useSavedData();
+  const { lastBackupDate } = savedData.settings;
   const exporting = useExportCsv();
   const picking = usePickBackup(({ fileName, csvText }) =>
     navigation.navigate('ImportPreview', { fileName, preview: previewImport(csvText, savedData) }),
@@ -21,7 +22,11 @@ export function BackupCard() {
       <ListRow
         icon="tray-arrow-up"
         label={t('backup.export')}
-        value={t('backup.exportHint')}
+        value={
+          lastBackupDate
+            ? t('backup.lastExported', { date: format.date(lastBackupDate) })
+            : t('backup.neverExported')
+        }
         isBusy={exporting.isRunning}
         onPress={exporting.run}
       />

@@ -4,6 +4,7 @@ import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { useToast } from '../../contexts/ToastContext';
 import { localDate } from '../../domain/dates';
+import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useLongTask } from '../../hooks/useLongTask';
 import { writeBackup } from '../../services/backup/writeBackup';
 
@@ -13,6 +14,7 @@ export function useExportCsv() {
   const { t } = useLocale();
   const { shifts } = useSavedData();
   const toast = useToast();
+  const changeSettings = useChangeSettings();
 
   return useLongTask(async () => {
     if (shifts.length === 0) {
@@ -22,6 +24,8 @@ export function useExportCsv() {
     const today = localDate(new Date());
     const uri = await cacheFiles.writeText(`clockpenny-backup-${today}.csv`, writeBackup(shifts));
     const wasShared = await shareFile({ uri, mimeType: 'text/csv' });
-    if (wasShared) analytics.track('csv_exported', { shifts: shifts.length });
+    if (!wasShared) return;
+    analytics.track('csv_exported', { shifts: shifts.length });
+    await changeSettings({ lastBackupDate: today });
   }, t('failures.export'));
 }

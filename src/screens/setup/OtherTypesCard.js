@@ -3,13 +3,17 @@ import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { KindIcon } from '../../components/KindIcon';
-import { RateAndHoursFields, TypeNameField } from '../../components/ShiftTypeFields';
+import {
+  RateAndHoursFields,
+  TypeNameField,
+  UsualRestField,
+} from '../../components/ShiftTypeFields';
 import { ICON_SIZE, SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { isTypeInUse } from '../../domain/shiftTypes';
 
-export function OtherTypesCard({ form, dayForm }) {
+export function OtherTypesCard({ form, dayForm, showsRest }) {
   const { t } = useLocale();
   const otherForms = form.typed.typeForms.filter((typeForm) => typeForm !== dayForm);
 
@@ -24,6 +28,7 @@ export function OtherTypesCard({ form, dayForm }) {
           typeForm={typeForm}
           field={(name) => form.typeField(typeForm, name)}
           dayRate={dayForm.baseRate}
+          showsRest={showsRest}
           onRemove={() => form.removeType(typeForm)}
         />
       ))}
@@ -32,7 +37,7 @@ export function OtherTypesCard({ form, dayForm }) {
   );
 }
 
-function OtherType({ typeForm, field, dayRate, onRemove }) {
+function OtherType({ typeForm, field, dayRate, showsRest, onRemove }) {
   const { t } = useLocale();
   const { shifts } = useSavedData();
   const isCustom = typeForm.kind === 'custom';
@@ -57,6 +62,7 @@ function OtherType({ typeForm, field, dayRate, onRemove }) {
       </View>
       {isCustom && <TypeNameField field={field} />}
       <RateAndHoursFields field={field} typeName={name} ratePlaceholder={dayRate} />
+      {showsRest && <UsualRestField field={field} typeName={name} />}
     </View>
   );
 }

@@ -5,40 +5,51 @@ import { Card } from '../../components/Card';
 import { ChipChoice } from '../../components/ChipChoice';
 import { FormPage } from '../../components/FormPage';
 import { MultipliersCard, OvertimeAndCurrencyFields } from '../../components/RateFields';
-import { RateAndHoursFields } from '../../components/ShiftTypeFields';
+import { RateAndHoursFields, UsualRestField } from '../../components/ShiftTypeFields';
 import { UsageStatisticsRow } from '../../components/UsageStatisticsRow';
 import { useLocale } from '../../contexts/LocaleContext';
-import { useStore } from '../../contexts/SavedDataContext';
+import { useSavedData, useStore } from '../../contexts/SavedDataContext';
 import { findDayForm } from '../../domain/forms/setupForm';
 import { useSettingChoices } from '../../hooks/useSettingChoices';
 import { OtherTypesCard } from './OtherTypesCard';
+import { RestoreOffer } from './RestoreOffer';
+import { useRestore } from './useRestore';
 import { useSetupForm } from './useSetupForm';
 import { Welcome } from './Welcome';
 
-export function SetupScreen() {
+export function SetupScreen({ onImportPending }) {
   const { t } = useLocale();
   const { colors } = useTheme();
+  const { shifts } = useSavedData();
   const store = useStore();
   const choices = useSettingChoices();
   const form = useSetupForm();
+  const { backup, picking, importFor } = useRestore(form.fillFromBackup);
   const dayForm = findDayForm(form.typed.typeForms);
+  const dayField = (name) => form.typeField(dayForm, name);
+
+  async function save(setup) {
+    onImportPending(importFor(setup.shiftTypes));
+    await store.finishSetup(setup);
+  }
 
   return (
     <SafeAreaView edges={['top']} style={[styles.screen, { backgroundColor: colors.background }]}>
-      <FormPage form={form} onSave={store.finishSetup}>
+      <FormPage form={form} onSave={save}>
         <Welcome />
+        {/* Restoring replaces the types, which any stored shifts still need. */}
+        {shifts.length === 0 && <RestoreOffer backup={backup} picking={picking} />}
         <Card title={t('setup.dayPay', { type: dayForm.name })} subtitle={t('setup.dayPayHint')}>
-          <RateAndHoursFields
-            typeName={dayForm.name}
-            field={(name) => form.typeField(dayForm, name)}
-          />
+          <RateAndHoursFields typeName={dayForm.name} field={dayField} />
+          {backup && <UsualRestField typeName={dayForm.name} field={dayField} />}
           <OvertimeAndCurrencyFields field={form.field} />
         </Card>
-        <OtherTypesCard form={form} dayForm={dayForm} />
+        <OtherTypesCard form={form} dayForm={dayForm} showsRest={Boolean(backup)} />
         <MultipliersCard field={form.field} />
         <Card title={t('settings.hoursAndPeriods')}>
           <ChipChoice {...choices.intervalMinutes} {...form.field('intervalMinutes')} />
           <ChipChoice {...choices.homePeriod} {...form.field('homePeriod')} />
+          {backup && <ChipChoice {...choices.weekStart} {...form.field('weekStart')} />}
         </Card>
         <Card holdsRows title={t('settings.yourData')} subtitle={t('settings.storageText')}>
           <UsageStatisticsRow {...form.field('analyticsEnabled')} />

@@ -3,33 +3,42 @@ import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { fillSetupForm, typeFieldName, validateSetupForm } from '../../domain/forms/setupForm';
 import { fillShiftTypeForm } from '../../domain/forms/shiftTypeForm';
+import { inferSettings, restoreShiftTypes } from '../../domain/inference';
 import { defaultSettings } from '../../domain/settings';
 import { createShiftType, FIRST_KINDS } from '../../domain/shiftTypes';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
+import { inEveryLanguage } from '../../i18n';
+
+const namesOfKind = (kind) => inEveryLanguage(`kinds.${kind}`);
 
 export function useSetupForm() {
   const { newId } = useAdapters();
   const { t, decimalMark, weekStart } = useLocale();
-  const { shifts, shiftTypes } = useSavedData();
+  const saved = useSavedData();
   const today = useToday();
 
-  function startingPoint() {
-    const firstTypes = FIRST_KINDS.map((kind) =>
-      createShiftType({ id: newId(), kind, name: t(`kinds.${kind}`) }),
-    );
-    return {
-      settings: defaultSettings({ today, weekStart }),
-      // Shifts that outlived their settings still need their types.
-      shiftTypes: shifts.length > 0 ? shiftTypes : firstTypes,
-    };
+  const firstTypes = () =>
+    FIRST_KINDS.map((kind) => createShiftType({ id: newId(), kind, name: t(`kinds.${kind}`) }));
+
+  function fill() {
+    const settings = defaultSettings({ today, weekStart });
+    // Shifts that outlived their settings still need their types.
+    const shiftTypes = saved.shifts.length > 0 ? saved.shiftTypes : firstTypes();
+    return fillSetupForm({ settings, shiftTypes }, decimalMark);
   }
 
-  const form = useForm({
-    fill: () => fillSetupForm(startingPoint(), decimalMark),
-    validate: (typed) => validateSetupForm(typed, decimalMark),
-  });
-  const { typeForms } = form.typed;
+  const form = useForm({ fill, validate: (typed) => validateSetupForm(typed, decimalMark) });
+  const { typeForms, currencySymbol } = form.typed;
+
+  function fillFromBackup(rows) {
+    const settings = { ...inferSettings(rows), currencySymbol };
+    const shiftTypes = restoreShiftTypes(rows, firstTypes(), namesOfKind).map((shiftType) => ({
+      ...shiftType,
+      id: shiftType.id ?? newId(),
+    }));
+    form.change(fillSetupForm({ settings, shiftTypes }, decimalMark));
+  }
 
   function addType() {
     const typeForm = fillShiftTypeForm(createShiftType({ id: newId() }), decimalMark);
@@ -52,5 +61,5 @@ export function useSetupForm() {
     ...form.feedback(typeFieldName(typeForm, name)),
   });
 
-  return { ...form, addType, removeType, typeField };
+  return { ...form, fillFromBackup, addType, removeType, typeField };
 }

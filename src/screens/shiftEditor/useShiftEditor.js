@@ -4,20 +4,22 @@ import { useAnalytics } from '../../contexts/AnalyticsContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData, useStore } from '../../contexts/SavedDataContext';
 import { useToast } from '../../contexts/ToastContext';
-import { localDate } from '../../domain/dates';
+import { wallClock } from '../../domain/dates';
 import {
   fillShiftForm,
   startShiftForm,
   validateShiftForm,
   withShiftType,
 } from '../../domain/forms/shiftForm';
-import { activeTypes, findShiftType } from '../../domain/shiftTypes';
+import { latestHabit, likelyDateOf } from '../../domain/habits';
+import { findShiftType } from '../../domain/shiftTypes';
 import { hasCurrentRates, priceAtCurrentRates, priceAtSavedRates } from '../../domain/snapshots';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useEditorQuestions } from './useEditorQuestions';
 
-export function useShiftEditor({ shiftId }) {
+// Edits the shift with `shiftId`, or starts a new one from a `habit`, on a `date` or for today.
+export function useShiftEditor({ shiftId, habit, date }) {
   const { newId } = useAdapters();
   const { t, decimalMark } = useLocale();
   const { settings, shiftTypes, shifts } = useSavedData();
@@ -28,13 +30,14 @@ export function useShiftEditor({ shiftId }) {
   const [id] = useState(() => shiftId ?? newId());
   const questions = useEditorQuestions(savedShift);
 
-  const form = useForm({
-    fill: () =>
-      savedShift
-        ? fillShiftForm(savedShift)
-        : startShiftForm(localDate(new Date()), activeTypes(shiftTypes)[0]),
-    validate: (typed) => validateShiftForm(typed, decimalMark),
-  });
+  function fill() {
+    if (savedShift) return fillShiftForm(savedShift);
+    const now = wallClock(new Date());
+    if (habit) return startShiftForm(likelyDateOf(habit, now), habit);
+    return startShiftForm(date ?? now.date, latestHabit(shifts, shiftTypes));
+  }
+
+  const form = useForm({ fill, validate: (typed) => validateShiftForm(typed, decimalMark) });
   const leave = useLeaveGuard(form.isChanged);
   const shiftType = findShiftType(shiftTypes, form.typed.shiftTypeId);
 
@@ -66,7 +69,7 @@ export function useShiftEditor({ shiftId }) {
       ? await questions.askToApplyRates(chosen, price(false).pay, price(true, chosen).pay)
       : true;
     if (usesCurrentRates === null) return;
-    form.change({ ...withShiftType(form.typed, chosen), usesCurrentRates });
+    form.change({ ...withShiftType(form.typed, chosen, shifts), usesCurrentRates });
   }
 
   return {

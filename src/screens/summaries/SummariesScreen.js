@@ -11,6 +11,7 @@ import { groupByPeriod, monthOf } from '../../domain/periods';
 import { findRangeProblem } from '../../domain/ranges';
 import { useSettingChoices } from '../../hooks/useSettingChoices';
 import { useToday } from '../../hooks/useToday';
+import { HoursChart } from './HoursChart';
 import { PeriodCard } from './PeriodCard';
 
 const CARDS_ON_FIRST_SCREEN = 2;
@@ -44,6 +45,7 @@ export function SummariesScreen() {
       {mode === 'range' && (
         <RangeFields range={range} problem={findRangeProblem(range)} onChange={setRange} />
       )}
+      {mode !== 'range' && shifts.length > 0 && <HoursChart mode={mode} today={today} />}
       {mode !== 'range' && shifts.length === 0 && (
         <EmptyState
           icon="chart-box-outline"

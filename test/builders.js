@@ -1,5 +1,5 @@
 import { calculateShift } from '../src/domain/pay';
-import { defaultSettings } from '../src/domain/settings';
+import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { createShiftType } from '../src/domain/shiftTypes';
 
 export const MONDAY = '2027-01-11';
@@ -22,7 +22,7 @@ export const US_PHONE = {
 };
 
 export function buildSettings(fields) {
-  return { ...defaultSettings({ today: MONDAY, weekStart: 1 }), overtimeRate: 15, ...fields };
+  return { ...DEFAULT_SETTINGS, weekStart: 1, biweeklyAnchor: MONDAY, overtimeRate: 15, ...fields };
 }
 
 let shiftCount = 0;

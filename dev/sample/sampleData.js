@@ -1,5 +1,5 @@
-import { plusDays, WEEK_START } from '../../src/domain/dates';
-import { defaultSettings } from '../../src/domain/settings';
+import { firstOfWeek, plusDays, WEEK_START } from '../../src/domain/dates';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { createShiftType } from '../../src/domain/shiftTypes';
 import { priceAtCurrentRates } from '../../src/domain/snapshots';
 
@@ -42,7 +42,9 @@ function sampleShift({ number, date, plan, settings }) {
 
 export function createSampleData({ today, count }) {
   const settings = {
-    ...defaultSettings({ today, weekStart: WEEK_START.monday }),
+    ...DEFAULT_SETTINGS,
+    weekStart: WEEK_START.monday,
+    biweeklyAnchor: firstOfWeek(today, WEEK_START.monday),
     overtimeRate: 32.25,
     sundayMultiplier: 1.5,
     holidayMultiplier: 2,

@@ -22,8 +22,7 @@ function lastLoggedOf(shiftTypes, shifts) {
 }
 
 export function lastTimesOf(shiftType, shifts) {
-  const last = lastLoggedOf([shiftType], shifts);
-  return last && timesOf(last);
+  return timesOf(lastLoggedOf([shiftType], shifts) ?? FIRST_TIMES);
 }
 
 // A habit is { shiftType, startTime, endTime, restMinutes }.
@@ -58,4 +57,8 @@ export function usualHabits(shifts, shiftTypes) {
 // A night is logged the morning after, when today's would not have started yet.
 export function likelyDateOf(times, now) {
   return endsNextDay(times) && now.time < times.startTime ? plusDays(now.date, -1) : now.date;
+}
+
+export function startsLaterTonight(shift, now) {
+  return shift.date === now.date && likelyDateOf(shift, now) !== now.date;
 }

@@ -10,13 +10,14 @@ export function inferStandardMinutes(shift, shiftType) {
   return Math.max(shift.workedMinutes, shiftType.standardMinutes);
 }
 
+// The newest shift with overtime shows the standard, unless a longer one since proves that it rose.
 function inferTypeStandard(shiftsNewestFirst) {
-  let longest = DEFAULT_STANDARD_MINUTES;
+  let longest = 0;
   for (const shift of shiftsNewestFirst) {
-    if (shift.overtimeMinutes > 0) return regularMinutesOf(shift);
-    longest = Math.max(longest, shift.workedMinutes);
+    longest = Math.max(longest, regularMinutesOf(shift));
+    if (shift.overtimeMinutes > 0) return longest;
   }
-  return longest;
+  return Math.max(longest, DEFAULT_STANDARD_MINUTES);
 }
 
 // One custom type, as yet without an id, for each type name among the shifts.

@@ -20,6 +20,12 @@ test('standard hours come from the newest shift with overtime', () => {
   expect(standardOf(shifts)).toBe(420);
 });
 
+test('a newer, longer shift without overtime proves that standard hours rose', () => {
+  const longDay = buildShift({ date: TUESDAY, endTime: '20:00', standardMinutesSnap: 720 });
+
+  expect(standardOf([buildShift({ endTime: '17:00' }), longDay])).toBe(720);
+});
+
 test('with no overtime, standard hours are the longest shift', () => {
   expect(standardOf([buildShift({ endTime: '20:00', standardMinutesSnap: 1440 })])).toBe(720);
 });

@@ -10,6 +10,8 @@ export function createDateFormats({ uses24HourClock, dateLocale, t }) {
 
   const time = (text) => (uses24HourClock ? text : write(`${PLAIN_DAY}T${text}`, 'twelveHourTime'));
 
+  const shortTime = (text) => (uses24HourClock ? text : time(text).replace(':00', ''));
+
   function range({ from, to }) {
     if (from === to) return write(from, 'date');
     const isOneYear = parseISO(from).getFullYear() === parseISO(to).getFullYear();
@@ -20,6 +22,7 @@ export function createDateFormats({ uses24HourClock, dateLocale, t }) {
     date: (date, pattern = 'date') => write(date, pattern),
     time,
     times: ({ startTime, endTime }) => `${time(startTime)}–${time(endTime)}`,
+    shortTimes: ({ startTime, endTime }) => `${shortTime(startTime)}–${shortTime(endTime)}`,
     range,
   };
 }

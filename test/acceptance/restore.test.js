@@ -3,7 +3,7 @@ import { asBackedUp, csvOf } from '../backups';
 import { buildNightShift, buildShift } from '../builders';
 import { launch, launchFreshInstall } from '../launch';
 import { newestStoredShift, shownAfterRestart } from '../storage';
-import { labelled, logShift, moveToNewPhone, pickBackup } from '../user';
+import { choose, labelled, logShift, moveToNewPhone, pickBackup, tap } from '../user';
 
 const RATES = { overtimeRateSnap: 24.5, sundayMultSnap: 1.5, intervalSnap: 30 };
 const SHIFTS = [
@@ -68,4 +68,22 @@ test('a backup with no readable row says why', async () => {
   await restoreFrom(csvOf([{ date: '02/11/2026' }]));
 
   expect(screen.getByText(/Line 2, column “date”: The day and the month/)).toBeOnTheScreen();
+});
+
+test('bi-weekly periods start on the week start chosen in the form', async () => {
+  const { storage } = await launchFreshInstall();
+  await restoreFrom(csvOf([{}]));
+
+  await choose('Sunday');
+  await tap('Save');
+
+  expect((await shownAfterRestart(storage)).settings.biweeklyAnchor).toBe('2027-01-10');
+});
+
+test('a type that the backup uses cannot be renamed, since import matches it by name', async () => {
+  await launchFreshInstall();
+
+  await restoreFrom(csvOf([{ type: 'On call' }]));
+
+  expect(screen.queryByLabelText('Name')).toBeNull();
 });

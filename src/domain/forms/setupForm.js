@@ -1,4 +1,5 @@
 // First launch is the rates form and one form for each shift type, saved together.
+import { firstOfWeek } from '../dates';
 import { isBlank } from '../validation/readings';
 import { fillRatesForm, validateRatesForm } from './ratesForm';
 import { fillShiftTypeForm, validateShiftTypeForm } from './shiftTypeForm';
@@ -38,11 +39,13 @@ function validateTypeForms(typeForms, decimalMark) {
   return { shiftTypes, problems };
 }
 
-export function validateSetupForm({ typeForms, ...settingsForm }, decimalMark) {
+export function validateSetupForm({ typeForms, ...settingsForm }, today, decimalMark) {
   const types = validateTypeForms(typeForms, decimalMark);
   const rates = validateRatesForm(settingsForm, decimalMark);
+  const biweeklyAnchor = firstOfWeek(today, settingsForm.weekStart);
+  const settings = { ...settingsForm, ...rates.values, biweeklyAnchor };
   return {
-    values: { settings: { ...settingsForm, ...rates.values }, shiftTypes: types.shiftTypes },
+    values: { settings, shiftTypes: types.shiftTypes },
     problems: { ...types.problems, ...rates.problems },
   };
 }

@@ -24,7 +24,7 @@ export function UsualShifts() {
           <Chip
             key={habit.shiftType.id + format.times(habit)}
             label={habit.shiftType.name}
-            detail={format.times(habit)}
+            detail={format.shortTimes(habit)}
             icon={KIND_ICONS[habit.shiftType.kind]}
             iconColor={colors.kinds[habit.shiftType.kind]}
             onPress={() => navigation.navigate('ShiftEditor', { habit })}

@@ -10,10 +10,8 @@ import {
 } from '../../components/ShiftTypeFields';
 import { ICON_SIZE, SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
-import { useSavedData } from '../../contexts/SavedDataContext';
-import { isTypeInUse } from '../../domain/shiftTypes';
 
-export function OtherTypesCard({ form, dayForm, showsRest }) {
+export function OtherTypesCard({ form, dayForm }) {
   const { t } = useLocale();
   const otherForms = form.typed.typeForms.filter((typeForm) => typeForm !== dayForm);
 
@@ -28,7 +26,7 @@ export function OtherTypesCard({ form, dayForm, showsRest }) {
           typeForm={typeForm}
           field={(name) => form.typeField(typeForm, name)}
           dayRate={dayForm.baseRate}
-          showsRest={showsRest}
+          isNew={form.addedTypeIds.includes(typeForm.id)}
           onRemove={() => form.removeType(typeForm)}
         />
       ))}
@@ -37,10 +35,9 @@ export function OtherTypesCard({ form, dayForm, showsRest }) {
   );
 }
 
-function OtherType({ typeForm, field, dayRate, showsRest, onRemove }) {
+// Only a type added on this form can be renamed or removed: shifts may depend on the others.
+function OtherType({ typeForm, field, dayRate, isNew, onRemove }) {
   const { t } = useLocale();
-  const { shifts } = useSavedData();
-  const isCustom = typeForm.kind === 'custom';
   const name = typeForm.name.trim() || t('kinds.custom');
 
   return (
@@ -50,7 +47,7 @@ function OtherType({ typeForm, field, dayRate, showsRest, onRemove }) {
         <Text variant="bodyLarge" style={styles.name}>
           {name}
         </Text>
-        {isCustom && !isTypeInUse(typeForm, shifts) && (
+        {isNew && (
           <ActionButton
             mode="text"
             isDestructive
@@ -60,9 +57,9 @@ function OtherType({ typeForm, field, dayRate, showsRest, onRemove }) {
           />
         )}
       </View>
-      {isCustom && <TypeNameField field={field} />}
+      {isNew && <TypeNameField field={field} />}
       <RateAndHoursFields field={field} typeName={name} ratePlaceholder={dayRate} />
-      {showsRest && <UsualRestField field={field} typeName={name} />}
+      <UsualRestField field={field} typeName={name} />
     </View>
   );
 }

@@ -41,10 +41,10 @@ export function SetupScreen({ onImportPending }) {
         {shifts.length === 0 && <RestoreOffer backup={backup} picking={picking} />}
         <Card title={t('setup.dayPay', { type: dayForm.name })} subtitle={t('setup.dayPayHint')}>
           <RateAndHoursFields typeName={dayForm.name} field={dayField} />
-          {backup && <UsualRestField typeName={dayForm.name} field={dayField} />}
           <OvertimeAndCurrencyFields field={form.field} />
+          <UsualRestField typeName={dayForm.name} field={dayField} />
         </Card>
-        <OtherTypesCard form={form} dayForm={dayForm} showsRest={Boolean(backup)} />
+        <OtherTypesCard form={form} dayForm={dayForm} />
         <MultipliersCard field={form.field} />
         <Card title={t('settings.hoursAndPeriods')}>
           <ChipChoice {...choices.intervalMinutes} {...form.field('intervalMinutes')} />

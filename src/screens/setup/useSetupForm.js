@@ -1,10 +1,11 @@
+import { useState } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { fillSetupForm, typeFieldName, validateSetupForm } from '../../domain/forms/setupForm';
 import { fillShiftTypeForm } from '../../domain/forms/shiftTypeForm';
 import { inferSettings, restoreShiftTypes } from '../../domain/inference';
-import { defaultSettings } from '../../domain/settings';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { createShiftType, FIRST_KINDS } from '../../domain/shiftTypes';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
@@ -17,18 +18,19 @@ export function useSetupForm() {
   const { t, decimalMark, weekStart } = useLocale();
   const saved = useSavedData();
   const today = useToday();
+  const [addedTypeIds, setAddedTypeIds] = useState([]);
 
   const firstTypes = () =>
     FIRST_KINDS.map((kind) => createShiftType({ id: newId(), kind, name: t(`kinds.${kind}`) }));
 
   function fill() {
-    const settings = defaultSettings({ today, weekStart });
+    const settings = { ...DEFAULT_SETTINGS, weekStart };
     // Shifts that outlived their settings still need their types.
     const shiftTypes = saved.shifts.length > 0 ? saved.shiftTypes : firstTypes();
     return fillSetupForm({ settings, shiftTypes }, decimalMark);
   }
 
-  const form = useForm({ fill, validate: (typed) => validateSetupForm(typed, decimalMark) });
+  const form = useForm({ fill, validate: (typed) => validateSetupForm(typed, today, decimalMark) });
   const { typeForms, currencySymbol } = form.typed;
 
   function fillFromBackup(rows) {
@@ -43,6 +45,7 @@ export function useSetupForm() {
   function addType() {
     const typeForm = fillShiftTypeForm(createShiftType({ id: newId() }), decimalMark);
     form.change({ typeForms: [...typeForms, typeForm] });
+    setAddedTypeIds([...addedTypeIds, typeForm.id]);
   }
 
   function removeType(typeForm) {
@@ -61,5 +64,5 @@ export function useSetupForm() {
     ...form.feedback(typeFieldName(typeForm, name)),
   });
 
-  return { ...form, fillFromBackup, addType, removeType, typeField };
+  return { ...form, fillFromBackup, addedTypeIds, addType, removeType, typeField };
 }

@@ -28,7 +28,7 @@ export function ShiftEditorScreen({ route }) {
         value={form.typed.shiftTypeId}
         onChange={editor.chooseType}
       />
-      <WhenCard form={form} isNew={!savedShift} />
+      <WhenCard form={form} />
       <DetailsCard form={form} />
       {hasOldRates && (
         <OldRatesCard

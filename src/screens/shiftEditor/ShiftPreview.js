@@ -5,7 +5,9 @@ import { QuietText } from '../../components/QuietText';
 import { ONE_LINE_FONT_SCALE, SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
+import { wallClock } from '../../domain/dates';
 import { unroundedMinutes } from '../../domain/duration';
+import { startsLaterTonight } from '../../domain/habits';
 import { multiplierOf } from '../../domain/pay';
 import { findOverlap } from '../../domain/timeline';
 
@@ -19,6 +21,7 @@ export function ShiftPreview({ shift, hasOldRates }) {
   return (
     <>
       {shift && <OverlapWarning shift={shift} />}
+      {shift && <TonightWarning shift={shift} />}
       {shift && <RoundingNote shift={shift} />}
       <View style={styles.figures}>
         <PreviewFigure
@@ -67,6 +70,12 @@ function OverlapWarning({ shift }) {
     times: format.times(other),
   });
   return <Note tone="warning" text={text} />;
+}
+
+function TonightWarning({ shift }) {
+  const { t } = useLocale();
+  if (!startsLaterTonight(shift, wallClock(new Date()))) return null;
+  return <Note tone="warning" text={t('editor.notStarted')} />;
 }
 
 function RoundingNote({ shift }) {

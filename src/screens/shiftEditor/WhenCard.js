@@ -4,20 +4,17 @@ import { Note } from '../../components/Note';
 import { DateField, TimeField } from '../../components/picker/PickerField';
 import { SideBySide } from '../../components/SideBySide';
 import { useLocale } from '../../contexts/LocaleContext';
-import { plusDays, wallClock } from '../../domain/dates';
+import { plusDays } from '../../domain/dates';
 import { endsNextDay } from '../../domain/duration';
-import { likelyDateOf } from '../../domain/habits';
 import { useToday } from '../../hooks/useToday';
 
-export function WhenCard({ form, isNew }) {
+export function WhenCard({ form }) {
   const { t } = useLocale();
   const today = useToday();
   const nearDates = [
     { value: plusDays(today, -1), label: t('days.yesterday') },
     { value: today, label: t('days.today') },
   ];
-  const startsTonight =
-    form.typed.date === today && likelyDateOf(form.typed, wallClock(new Date())) !== today;
 
   const timeField = (name) => ({
     value: form.typed[name],
@@ -41,7 +38,6 @@ export function WhenCard({ form, isNew }) {
       {endsNextDay(form.typed) && (
         <Note tone="info" icon="calendar-arrow-right" text={t('editor.endsNextDay')} />
       )}
-      {isNew && startsTonight && <Note tone="warning" text={t('editor.notStarted')} />}
     </Card>
   );
 }

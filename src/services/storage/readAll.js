@@ -1,3 +1,4 @@
+import { OPTIONAL_SETTINGS } from '../../domain/settings';
 import { pageKey, SETTINGS_KEY, SHIFT_TYPES_KEY } from './keys';
 import { fitTogether, isSettings, isShiftPage, isShiftTypeList } from './shapes';
 
@@ -43,7 +44,7 @@ export async function readAll(storage) {
 
   const entries = [settings, shiftTypes, ...pages];
   const stored = {
-    settings: settings.value ?? null,
+    settings: settings.value ? { ...OPTIONAL_SETTINGS, ...settings.value } : null,
     shiftTypes: shiftTypes.value ?? [],
     pages: pages.map((page) => page.value ?? []),
   };

@@ -11,7 +11,7 @@ const isAmount = (value) => typeof value === 'number' && value >= 0;
 const isDate = (value) => isText(value) && isRealDate(value);
 const isTime = (value) => isText(value) && TIME_PATTERN.test(value);
 const oneOf = (choices) => (value) => choices.includes(value);
-const orNull = (check) => (value) => value === null || check(value);
+const optional = (check) => (value) => value === undefined || value === null || check(value);
 const listOf = (isItem) => (value) => Array.isArray(value) && value.every(isItem);
 
 function recordOf(checks) {
@@ -29,7 +29,7 @@ export const isSettings = recordOf({
   weekStart: oneOf(Object.values(WEEK_START)),
   biweeklyAnchor: isDate,
   analyticsEnabled: isFlag,
-  lastBackupDate: orNull(isDate),
+  lastBackupDate: optional(isDate),
 });
 
 const isShiftType = recordOf({

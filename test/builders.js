@@ -1,3 +1,4 @@
+import { plusDays } from '../src/domain/dates';
 import { calculateShift } from '../src/domain/pay';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { createShiftType } from '../src/domain/shiftTypes';
@@ -70,4 +71,12 @@ export function buildShifts(count, fields) {
 
 export function buildShiftsOn(dates) {
   return dates.map((date) => buildShift({ date }));
+}
+
+// One shift a day from Monday on, each as many hours long as the list says. 0 is a day off.
+export function buildDaysOf(hoursByDay, fields) {
+  return hoursByDay.flatMap((hours, day) => {
+    const endTime = `${String(8 + hours).padStart(2, '0')}:00`;
+    return hours === 0 ? [] : buildShift({ date: plusDays(MONDAY, day), endTime, ...fields });
+  });
 }

@@ -3,7 +3,10 @@ import { SPACE } from '../constants/layout';
 import { Chip } from './Chip';
 import { FieldFrame } from './FieldFrame';
 
-export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, inPairs }) {
+// The least width of a chip, by how many share a row. Each leaves room for the gaps.
+const LEAST_WIDTHS = { 2: '48%', 3: '30%', 4: '20%' };
+
+export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, perRow = 4 }) {
   return (
     <FieldFrame label={hidesLabel ? undefined : label} hint={hint}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
@@ -14,7 +17,7 @@ export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, 
             role="radio"
             isSelected={optionValue === value}
             onPress={() => onChange(optionValue)}
-            style={[styles.chip, inPairs && styles.half]}
+            style={[styles.chip, { minWidth: LEAST_WIDTHS[perRow] }]}
           />
         ))}
       </View>
@@ -25,5 +28,4 @@ export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
   chip: { flexGrow: 1 },
-  half: { minWidth: '48%' },
 });

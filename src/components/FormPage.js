@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOUCH_TARGET } from '../constants/layout';
 import { useLocale } from '../contexts/LocaleContext';
 import { useTask } from '../hooks/useTask';
 import { ActionButton } from './ActionButton';
 import { Footer } from './Footer';
-import { pageStyles } from './Page';
+import { TypingPage } from './TypingPage';
 
 // A form that scrolls over a fixed footer. The footer rides on the keyboard, and the focused field
 // scrolls clear of both.
@@ -25,12 +25,7 @@ export function FormPage({ form, confirmSave, onSave, summary, children }) {
 
   return (
     <View style={styles.page}>
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight - insets.bottom + TOUCH_TARGET}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View style={pageStyles.content}>{children}</View>
-      </KeyboardAwareScrollView>
+      <TypingPage clearance={footerHeight - insets.bottom + TOUCH_TARGET}>{children}</TypingPage>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {summary}

@@ -7,19 +7,20 @@ const TONES = {
   error: { icon: 'alert-circle', color: 'error' },
   warning: { icon: 'alert', color: 'overtime' },
   info: { icon: 'information', color: 'primary' },
+  success: { icon: 'check-circle', color: 'pay' },
 };
 
 // A line that answers something the user just did.
-export function Note({ tone, text, icon = TONES[tone].icon }) {
+export function Note({ tone, text, icon = TONES[tone].icon, isLarge }) {
   const color = useTheme().colors[TONES[tone].color];
   useAnnouncement(text);
 
   return (
     <View accessible role="alert" style={styles.note}>
       <View style={styles.icon}>
-        <Icon source={icon} size={ICON_SIZE.small} color={color} />
+        <Icon source={icon} size={isLarge ? ICON_SIZE.medium : ICON_SIZE.small} color={color} />
       </View>
-      <Text variant="bodySmall" style={[styles.text, { color }]}>
+      <Text variant={isLarge ? 'bodyLarge' : 'bodySmall'} style={[styles.text, { color }]}>
         {text}
       </Text>
     </View>

@@ -24,6 +24,6 @@ export function Tile({ label, value, tone }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingHorizontal: SPACE.tiny },
+  tile: { flexGrow: 1, paddingHorizontal: SPACE.tiny, paddingVertical: SPACE.small },
   label: { textAlign: 'center' },
 });

@@ -56,4 +56,10 @@ export const DARK = {
   },
 };
 
-export const BANNER = { from: '#1565C0', to: '#0D47A1', text: '#FFFFFF', quietText: '#E3F2FD' };
+export const BANNER = {
+  from: '#1565C0',
+  to: '#0D47A1',
+  text: '#FFFFFF',
+  quietText: '#E3F2FD',
+  hairline: '#FFFFFF33',
+};

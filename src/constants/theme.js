@@ -1,5 +1,5 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-import { BANNER, DARK, LIGHT } from './palettes';
+import { DARK, LIGHT } from './palettes';
 
 // Every colour that Paper reads is set here, so that none of its default purple shows.
 function paperColors(palette, opposite) {
@@ -72,7 +72,6 @@ function buildTheme(base, palette, opposite) {
       pay: palette.green,
       overtime: palette.orange,
       kinds: palette.kinds,
-      banner: BANNER,
     },
   };
 }

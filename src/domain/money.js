@@ -13,6 +13,10 @@ export function payFor(stretches, multiplier) {
   return rateMinutes.times(multiplier).div(MINUTES_PER_HOUR).round(2, Big.roundHalfUp).toNumber();
 }
 
+export function rateAbove(rate, baseRate) {
+  return Math.max(0, new Big(rate).minus(baseRate).toNumber());
+}
+
 export function sumMoney(amounts) {
   let cents = 0;
   for (const amount of amounts) {

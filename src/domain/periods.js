@@ -5,12 +5,16 @@ import {
   firstOfWeek,
   lastOfMonth,
   plusDays,
+  plusMonths,
   withDayOfMonth,
 } from './dates';
 
-export const PERIOD_KINDS = ['weekly', 'biweekly', 'monthly'];
+export const CALENDAR_KINDS = ['weekly', 'biweekly', 'monthly'];
+export const PAY_PERIOD_KINDS = ['semimonthly', 'payMonth'];
+export const PERIOD_KINDS = [...CALENDAR_KINDS, ...PAY_PERIOD_KINDS];
 
 const DAYS_PER_FORTNIGHT = 2 * DAYS_PER_WEEK;
+const DAYS_IN_FIRST_HALF = 15;
 
 function daysFrom(from, length) {
   return { from, to: plusDays(from, length - 1) };
@@ -29,7 +33,25 @@ export function monthOf(date) {
   return { from: withDayOfMonth(date, 1), to: lastOfMonth(date) };
 }
 
-const PERIOD_FINDERS = { weekly: weekOf, biweekly: fortnightOf, monthly: monthOf };
+function halfMonthOf(date) {
+  const firstHalf = daysFrom(withDayOfMonth(date, 1), DAYS_IN_FIRST_HALF);
+  if (date <= firstHalf.to) return firstHalf;
+  return { from: plusDays(firstHalf.to, 1), to: lastOfMonth(date) };
+}
+
+function payMonthOf(date, { payMonthStartDay }) {
+  const startThisMonth = withDayOfMonth(date, payMonthStartDay);
+  const from = date < startThisMonth ? plusMonths(startThisMonth, -1) : startThisMonth;
+  return { from, to: plusDays(plusMonths(from, 1), -1) };
+}
+
+const PERIOD_FINDERS = {
+  weekly: weekOf,
+  biweekly: fortnightOf,
+  monthly: monthOf,
+  semimonthly: halfMonthOf,
+  payMonth: payMonthOf,
+};
 
 export function periodOf(date, kind, settings) {
   return PERIOD_FINDERS[kind](date, settings);

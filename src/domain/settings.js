@@ -1,8 +1,13 @@
-export const INTERVALS = [15, 30, 60];
+import { PAY_PERIOD_KINDS } from './periods';
+
+export const BY_THE_MINUTE = 1;
+export const INTERVALS = [15, 30, 60, BY_THE_MINUTE];
 
 // Stored settings may lack these, and then take these values.
 export const OPTIONAL_SETTINGS = {
   lastBackupDate: null,
+  payMonthStartDay: null,
+  weeklyLimitMinutes: null,
 };
 
 // First launch adds the week start and the bi-weekly start date.
@@ -16,3 +21,7 @@ export const DEFAULT_SETTINGS = {
   analyticsEnabled: false,
   ...OPTIONAL_SETTINGS,
 };
+
+export function isPayslipChoice(value) {
+  return value === BY_THE_MINUTE || PAY_PERIOD_KINDS.includes(value);
+}

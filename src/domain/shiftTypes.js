@@ -7,6 +7,7 @@ export function createShiftType(fields) {
     name: '',
     kind: 'custom',
     baseRate: null,
+    overtimeRate: null,
     standardMinutes: DEFAULT_STANDARD_MINUTES,
     defaultRestMinutes: 0,
     archived: false,
@@ -45,4 +46,8 @@ export function isLastActiveType(shiftType, shiftTypes) {
 
 export function isTypeInUse(shiftType, shifts) {
   return shifts.some((shift) => shift.shiftTypeId === shiftType.id);
+}
+
+export function overtimeRateOf(shiftType, settings) {
+  return shiftType.overtimeRate ?? settings.overtimeRate;
 }

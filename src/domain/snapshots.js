@@ -1,9 +1,10 @@
 import { calculateShift, haveSameFigures } from './pay';
+import { overtimeRateOf } from './shiftTypes';
 
 function snapshotRates(shiftType, settings) {
   return {
     baseRateSnap: shiftType.baseRate,
-    overtimeRateSnap: settings.overtimeRate,
+    overtimeRateSnap: overtimeRateOf(shiftType, settings),
     sundayMultSnap: settings.sundayMultiplier,
     holidayMultSnap: settings.holidayMultiplier,
     intervalSnap: settings.intervalMinutes,

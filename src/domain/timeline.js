@@ -1,7 +1,7 @@
 import { daysBetween, plusDays } from './dates';
 import { MINUTES_PER_DAY, minutesSinceMidnight, spanMinutes } from './duration';
 
-function compareStarts(one, other) {
+export function compareStarts(one, other) {
   if (one.date !== other.date) return one.date < other.date ? -1 : 1;
   if (one.startTime !== other.startTime) return one.startTime < other.startTime ? -1 : 1;
   return 0;

@@ -3,6 +3,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useLocale } from '../contexts/LocaleContext';
 import { ImportPreviewScreen } from '../screens/importPreview/ImportPreviewScreen';
+import { MatchPayslipScreen } from '../screens/matchPayslip/MatchPayslipScreen';
+import { PayslipCheckScreen } from '../screens/payslipCheck/PayslipCheckScreen';
 import { RatesScreen } from '../screens/rates/RatesScreen';
 import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
 import { ShiftTypeScreen } from '../screens/shiftType/ShiftTypeScreen';
@@ -64,6 +66,16 @@ export function ScreenStack({ pendingImport }) {
           name="ImportPreview"
           component={ImportPreviewScreen}
           options={{ title: t('importPreview.title') }}
+        />
+        <Screen
+          name="PayslipCheck"
+          component={PayslipCheckScreen}
+          options={{ title: t('payslip.title') }}
+        />
+        <Screen
+          name="MatchPayslip"
+          component={MatchPayslipScreen}
+          options={{ title: t('matchPayslip.title') }}
         />
       </Navigator>
     </NavigationContainer>

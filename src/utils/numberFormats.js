@@ -23,13 +23,23 @@ export function createNumberFormats({ decimalMark, groupMark, currencySymbol, t 
     return t('units.hoursAndMinutes', { hours, minutes });
   }
 
+  const decimalHours = (minutes) =>
+    t('units.hours', { hours: write(HOURS, minutes / MINUTES_PER_HOUR) });
+
+  // For a sum that the user may check: 5 h 37 min is not quite 5.62 h.
+  function exactHours(minutes) {
+    const fitsTwoDecimals = (minutes * 100) % MINUTES_PER_HOUR === 0;
+    return fitsTwoDecimals ? decimalHours(minutes) : duration(minutes);
+  }
+
   return {
     number: (number) => write(PLAIN, number),
     count: (key, count) => t(key, { count, number: write(PLAIN, count) }),
     money: (amount) => currencySymbol + write(MONEY, amount),
     rate: (rate) => currencySymbol + write(RATE, rate),
     percent: (percent) => t('units.percent', { percent: write(PERCENT, percent) }),
-    hours: (minutes) => t('units.hours', { hours: write(HOURS, minutes / MINUTES_PER_HOUR) }),
+    hours: decimalHours,
+    exactHours,
     wholeHours: (minutes) => write(PLAIN, Math.round(minutes / MINUTES_PER_HOUR)),
     duration,
   };

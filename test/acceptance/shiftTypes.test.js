@@ -37,7 +37,7 @@ test('an archived type can be restored', async () => {
   await openSetting('Night: Archived');
   await tap('Restore');
 
-  expect(button('Night: $12.00/h · overtime after 8 h')).toBeOnTheScreen();
+  expect(button('Night: $12.00/h, then $15.00/h after 8 h')).toBeOnTheScreen();
 });
 
 test('an unused type can be deleted', async () => {
@@ -47,7 +47,7 @@ test('an unused type can be deleted', async () => {
   await tap('Delete');
   await tap('Delete');
 
-  expect(button(/overtime after/)).toHaveAccessibleName(/^Day:/);
+  expect(button(/ after 8 h$/)).toHaveAccessibleName(/^Day:/);
 });
 
 test('a type that shifts use can only be archived', async () => {

@@ -19,6 +19,7 @@ export function fillShiftTypeForm({ standardMinutes, ...shiftType }, decimalMark
   return {
     ...shiftType,
     baseRate: writeNumber(shiftType.baseRate, decimalMark),
+    overtimeRate: writeNumber(shiftType.overtimeRate, decimalMark),
     standardHours: writeMinutesAsHours(standardMinutes, decimalMark),
     defaultRestMinutes: String(shiftType.defaultRestMinutes),
   };
@@ -35,6 +36,7 @@ export function validateShiftTypeForm(form, otherTypes, decimalMark) {
   const { values, problems } = combine({
     name: readUniqueName(form.name, otherTypes),
     baseRate: readNumber(form.baseRate, RATE, decimalMark),
+    overtimeRate: readNumberOr(null, form.overtimeRate, RATE, decimalMark),
     standardHours: readHoursAsMinutes(form.standardHours, STANDARD_HOURS, decimalMark),
     defaultRestMinutes: readNumberOr(0, form.defaultRestMinutes, REST_MINUTES, decimalMark),
   });

@@ -6,6 +6,9 @@ export const RATE = { min: 0, max: 100000, decimals: 4 };
 export const MULTIPLIER = { min: 0, max: 10, decimals: 4 };
 export const STANDARD_HOURS = { min: 0, max: 24, decimals: 2 };
 export const REST_MINUTES = { min: 0, max: MINUTES_PER_DAY - 1, decimals: 0 };
+export const WEEKLY_HOURS = { min: 1, max: 168, decimals: 2 };
+export const PAY_MONTH_START_DAY = { min: 2, max: 28, decimals: 0 };
+export const GROSS_PAY = { min: 0, max: 9999999999, decimals: 2 };
 export const SHIFT_MINUTES = { min: 0, max: MINUTES_PER_DAY, decimals: 0 };
 export const SHIFT_PAY = {
   min: 0,

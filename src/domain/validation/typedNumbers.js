@@ -30,7 +30,7 @@ export function readHoursAsMinutes(typed, limits, decimalMark) {
 }
 
 export function writeNumber(number, decimalMark) {
-  return number === null ? '' : String(number).replace('.', decimalMark);
+  return String(number ?? '').replace('.', decimalMark);
 }
 
 // Two decimals are enough for any whole number of minutes to read back unchanged.

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
 import { Tile, Tiles } from '../../components/Tiles';
 import { useLocale } from '../../contexts/LocaleContext';
@@ -5,12 +6,18 @@ import { useSavedData } from '../../contexts/SavedDataContext';
 import { periodOf } from '../../domain/periods';
 import { shiftsInRange } from '../../domain/timeline';
 import { totalsOf } from '../../domain/totals';
+import { weeklyOvertimeIn } from '../../domain/weeklyOvertime';
+import { weeklyOvertimeRow } from '../../utils/payslipRows';
 
 export function CurrentPeriod({ today }) {
-  const { t, format } = useLocale();
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const { t, format } = locale;
   const { settings, shifts } = useSavedData();
   const period = periodOf(today, settings.homePeriod, settings);
   const totals = totalsOf(shiftsInRange(shifts, period));
+  const weeklyOvertime = weeklyOvertimeIn(period, shifts, settings);
+  const weekly = weeklyOvertime && weeklyOvertimeRow(weeklyOvertime, locale);
 
   return (
     <>
@@ -18,6 +25,11 @@ export function CurrentPeriod({ today }) {
         title={t(`home.current.${settings.homePeriod}`)}
         subtitle={format.range(period)}
         amount={format.money(totals.pay)}
+        extraLine={weekly && `${weekly.label}: +${weekly.amount}`}
+        action={{
+          label: t('payslip.title'),
+          onPress: () => navigation.navigate('PayslipCheck', { period }),
+        }}
       />
       <Tiles>
         <Tile label={t('figures.shifts')} value={format.number(totals.shiftCount)} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { usePicker } from '../../components/picker/usePicker';
@@ -8,9 +9,10 @@ import { useSettingChoices } from '../../hooks/useSettingChoices';
 import { ChoiceRow } from './ChoiceRow';
 
 export function PeriodsCard() {
+  const navigation = useNavigation();
   const { t, format } = useLocale();
   const { settings } = useSavedData();
-  const choices = useSettingChoices();
+  const choices = useSettingChoices(settings);
   const changeSettings = useChangeSettings();
   const anchorPicker = usePicker({
     mode: 'date',
@@ -46,6 +48,12 @@ export function PeriodsCard() {
         onPress={anchorPicker.open}
       />
       {anchorPicker.sheet}
+      <ListRow
+        icon="receipt-text-check-outline"
+        label={t('matchPayslip.title')}
+        value={t('matchPayslip.summary')}
+        onPress={() => navigation.navigate('MatchPayslip')}
+      />
     </Card>
   );
 }

@@ -5,18 +5,20 @@ import { ListRow } from '../../components/ListRow';
 import { KIND_ICONS } from '../../constants/kindIcons';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
+import { overtimeRateOf } from '../../domain/shiftTypes';
 
 export function ShiftTypesCard() {
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const { colors } = useTheme();
-  const { shiftTypes } = useSavedData();
+  const { settings, shiftTypes } = useSavedData();
 
-  function describe({ archived, baseRate, standardMinutes }) {
-    if (archived) return t('shiftType.archived');
+  function describe(shiftType) {
+    if (shiftType.archived) return t('shiftType.archived');
     return t('shiftType.summary', {
-      rate: format.rate(baseRate),
-      hours: format.hours(standardMinutes),
+      rate: format.rate(shiftType.baseRate),
+      overtimeRate: format.rate(overtimeRateOf(shiftType, settings)),
+      hours: format.hours(shiftType.standardMinutes),
     });
   }
 

@@ -22,8 +22,8 @@ export function SetupScreen({ onImportPending }) {
   const { colors } = useTheme();
   const { shifts } = useSavedData();
   const store = useStore();
-  const choices = useSettingChoices();
   const form = useSetupForm();
+  const choices = useSettingChoices(form.typed);
   const { backup, picking, importFor } = useRestore(form.fillFromBackup);
   const dayForm = findDayForm(form.typed.typeForms);
   const dayField = (name) => form.typeField(dayForm, name);

@@ -18,7 +18,7 @@ export function TypeChoice({ savedShift, value, onChange }) {
 
   return (
     <ChipChoice
-      inPairs
+      perRow={2}
       hidesLabel
       label={t('editor.type')}
       options={options}

@@ -26,7 +26,7 @@ export function WhenCard({ form }) {
       <DateField label={t('fields.date')} pattern="dayAndDate" {...form.field('date')} />
       <ChipChoice
         hidesLabel
-        inPairs
+        perRow={2}
         label={t('fields.date')}
         options={nearDates}
         {...form.field('date')}

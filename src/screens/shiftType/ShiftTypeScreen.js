@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { FormPage } from '../../components/FormPage';
+import { RateField } from '../../components/NumberFields';
 import {
   RateAndHoursFields,
   TypeNameField,
@@ -12,6 +13,7 @@ import { useSavedData, useStore } from '../../contexts/SavedDataContext';
 import { useToast } from '../../contexts/ToastContext';
 import { fillShiftTypeForm, validateShiftTypeForm } from '../../domain/forms/shiftTypeForm';
 import { createShiftType, findShiftType } from '../../domain/shiftTypes';
+import { writeNumber } from '../../domain/validation/typedNumbers';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { ArchiveCard } from './ArchiveCard';
@@ -19,7 +21,7 @@ import { ArchiveCard } from './ArchiveCard';
 export function ShiftTypeScreen({ route }) {
   const { newId } = useAdapters();
   const { t, decimalMark } = useLocale();
-  const { shiftTypes } = useSavedData();
+  const { settings, shiftTypes } = useSavedData();
   const store = useStore();
   const toast = useToast();
   const [id] = useState(() => route.params?.shiftTypeId ?? newId());
@@ -48,6 +50,12 @@ export function ShiftTypeScreen({ route }) {
         <TypeNameField field={form.field} />
         <RateAndHoursFields field={form.field} />
         <UsualRestField field={form.field} />
+        <RateField
+          label={t('fields.overtimeRate')}
+          hint={t('shiftType.overtimeRateHint')}
+          placeholder={writeNumber(settings.overtimeRate, decimalMark)}
+          {...form.field('overtimeRate')}
+        />
       </Card>
       {savedType && <ArchiveCard shiftType={savedType} form={form} onDone={finish} />}
     </FormPage>

@@ -19,7 +19,7 @@ const DAY_AXIS = { tick: 'day', caption: 'shortMonth' };
 export function HoursChart({ mode, today }) {
   const { t, format } = useLocale();
   const { settings, shifts } = useSavedData();
-  const axis = mode === 'monthly' ? MONTH_AXIS : DAY_AXIS;
+  const axis = mode === 'monthly' || mode === 'payMonth' ? MONTH_AXIS : DAY_AXIS;
   const bars = periodsUpTo(today, BAR_COUNT, mode, settings).map((period) => ({
     period,
     totals: totalsOf(shiftsInRange(shifts, period)),

@@ -1,27 +1,38 @@
 import { Divider } from 'react-native-paper';
-import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
 import { KindIcon } from '../../components/KindIcon';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
+import { payslipFor } from '../../domain/payslip';
 import { kindOf } from '../../domain/shiftTypes';
 import { shiftsInRange } from '../../domain/timeline';
 import { totalsByType, totalsOf } from '../../domain/totals';
-import { useExportPdf } from './useExportPdf';
+import { weeklyOvertimeRow } from '../../utils/payslipRows';
+import { PeriodActions } from './PeriodActions';
 
 export function PeriodCard({ period, mode }) {
-  const { t, format } = useLocale();
-  const { shifts, shiftTypes } = useSavedData();
-  const inPeriod = shiftsInRange(shifts, period);
-  const totals = totalsOf(inPeriod);
-  const byType = totalsByType(inPeriod);
-  const exporting = useExportPdf(period, inPeriod);
+  const { format } = useLocale();
+  const shifts = shiftsInRange(useSavedData().shifts, period);
   const title =
     mode === 'monthly' ? format.date(period.from, 'monthAndYear') : format.range(period);
 
   return (
-    <Card title={title} subtitle={format.count('figures.shiftCount', totals.shiftCount)} isDense>
+    <Card isDense title={title} subtitle={format.count('figures.shiftCount', shifts.length)}>
+      <Hours totals={totalsOf(shifts)} />
+      <Divider />
+      <PayByType shifts={shifts} />
+      <Pay period={period} />
+      <PeriodActions period={period} title={title} shiftCount={shifts.length} />
+    </Card>
+  );
+}
+
+function Hours({ totals }) {
+  const { t, format } = useLocale();
+
+  return (
+    <>
       <FigureRow
         label={t('figures.regularHours')}
         value={format.hours(totals.regularMinutes)}
@@ -37,24 +48,41 @@ export function PeriodCard({ period, mode }) {
         label={t('figures.sundayOrHolidayHours')}
         value={format.hours(totals.sundayOrHolidayMinutes)}
       />
+    </>
+  );
+}
+
+function PayByType({ shifts }) {
+  const { format } = useLocale();
+  const { shiftTypes } = useSavedData();
+
+  return totalsByType(shifts).map((type) => (
+    <FigureRow
+      key={type.shiftTypeId}
+      leading={<KindIcon kind={kindOf(type, shiftTypes)} />}
+      label={type.shiftTypeName}
+      detail={format.hours(type.workedMinutes)}
+      value={format.money(type.pay)}
+    />
+  ));
+}
+
+function Pay({ period }) {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { settings, shifts } = useSavedData();
+  const { shiftsPay, weeklyOvertime, total } = payslipFor(period, shifts, settings);
+  if (!weeklyOvertime) {
+    return <FigureRow isTotal label={t('figures.pay')} value={format.money(total)} tone="pay" />;
+  }
+
+  const weekly = weeklyOvertimeRow(weeklyOvertime, locale);
+  return (
+    <>
       <Divider />
-      {byType.map((type) => (
-        <FigureRow
-          key={type.shiftTypeId}
-          leading={<KindIcon kind={kindOf(type, shiftTypes)} />}
-          label={type.shiftTypeName}
-          detail={format.hours(type.workedMinutes)}
-          value={format.money(type.pay)}
-        />
-      ))}
-      <FigureRow isTotal label={t('figures.pay')} value={format.money(totals.pay)} tone="pay" />
-      <ActionButton
-        icon="file-export-outline"
-        label={t('summaries.exportPdf')}
-        accessibilityLabel={`${t('summaries.exportPdf')}: ${title}`}
-        isBusy={exporting.isRunning}
-        onPress={exporting.run}
-      />
-    </Card>
+      <FigureRow label={t('payslip.shiftsPay')} value={format.money(shiftsPay)} />
+      <FigureRow label={weekly.label} value={weekly.amount} tone="overtime" />
+      <FigureRow isTotal label={t('payslip.total')} value={format.money(total)} tone="pay" />
+    </>
   );
 }

@@ -9,10 +9,10 @@ import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { groupByPeriod, monthOf } from '../../domain/periods';
 import { findRangeProblem } from '../../domain/ranges';
-import { useSettingChoices } from '../../hooks/useSettingChoices';
 import { useToday } from '../../hooks/useToday';
 import { HoursChart } from './HoursChart';
 import { PeriodCard } from './PeriodCard';
+import { useModes } from './useModes';
 
 const CARDS_ON_FIRST_SCREEN = 2;
 const MOUNTED_SCREENFULS = 5;
@@ -21,12 +21,8 @@ export function SummariesScreen() {
   const { t } = useLocale();
   const { settings, shifts } = useSavedData();
   const today = useToday();
-  const [mode, setMode] = useState(settings.homePeriod);
+  const { modes, mode, setMode } = useModes(settings.homePeriod);
   const [range, setRange] = useState(() => monthOf(today));
-  const modes = [
-    ...useSettingChoices().homePeriod.options,
-    { value: 'range', label: t('summaries.range') },
-  ];
 
   const periods = useMemo(() => {
     if (mode === 'range') return findRangeProblem(range) ? [] : [range];
@@ -39,6 +35,7 @@ export function SummariesScreen() {
         hidesLabel
         label={t('summaries.mode')}
         options={modes}
+        perRow={modes.length > 4 ? 3 : 4}
         value={mode}
         onChange={setMode}
       />

@@ -1,11 +1,13 @@
+import { payslipFor } from '../../domain/payslip';
+import { shiftsInRange } from '../../domain/timeline';
 import { totalsOf } from '../../domain/totals';
 import { paperFor } from './paper';
 import { reportHtml } from './reportHtml';
-import { shiftsTable, typesTable } from './reportTables';
+import { payslipTable, shiftsTable, typesTable } from './reportTables';
 
-function overviewOf(totals, { t, format }) {
+function overviewOf(payslip, totals, { t, format }) {
   return [
-    [t('figures.payBeforeTax'), format.money(totals.pay)],
+    [t('payslip.total'), format.money(payslip.total)],
     [t('figures.shifts'), format.number(totals.shiftCount)],
     [t('figures.regularHours'), format.hours(totals.regularMinutes)],
     [t('figures.overtimeHours'), format.hours(totals.overtimeMinutes)],
@@ -14,14 +16,19 @@ function overviewOf(totals, { t, format }) {
   ];
 }
 
-// Takes a range and the shifts in it, newest first.
-export function buildReport({ range, shifts }, locale) {
+export function buildReport({ range, shifts, settings }, locale) {
   const { t, format, regionCode } = locale;
+  const inRange = shiftsInRange(shifts, range);
+  const payslip = payslipFor(range, shifts, settings);
   const paper = paperFor(regionCode);
   const content = {
     header: { appName: t('appName'), title: t('report.title'), range: format.range(range) },
-    overview: overviewOf(totalsOf(shifts), locale),
-    tables: [typesTable(shifts, locale), shiftsTable(shifts, locale)],
+    overview: overviewOf(payslip, totalsOf(inRange), locale),
+    tables: [
+      payslipTable(payslip, locale),
+      typesTable(inRange, locale),
+      shiftsTable(inRange, locale),
+    ],
   };
   return { html: reportHtml(content, paper, locale), paper };
 }

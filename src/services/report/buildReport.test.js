@@ -1,11 +1,12 @@
-import { buildShift, buildShifts, SUNDAY, US_PHONE } from '../../../test/builders';
+import { buildSettings, buildShift, buildShifts, SUNDAY, US_PHONE } from '../../../test/builders';
 import { createLocale } from '../../utils/locale';
 import { buildReport } from './buildReport';
 
 function reportOf(shifts, { currencySymbol = '$', regionCode = 'US' } = {}) {
   const phoneLocale = { ...US_PHONE, regionCode };
   const locale = createLocale({ phoneLocale, language: 'en', currencySymbol });
-  return buildReport({ range: { from: '2027-01-01', to: '2027-01-31' }, shifts }, locale);
+  const range = { from: '2027-01-01', to: '2027-01-31' };
+  return buildReport({ range, shifts, settings: buildSettings() }, locale);
 }
 
 const countOf = (part, html) => html.split(part).length - 1;

@@ -2,10 +2,28 @@
 import { fallsOnSunday } from '../../domain/dates';
 import { oldestFirst } from '../../domain/timeline';
 import { totalsByType, totalsOf } from '../../domain/totals';
+import { payslipRows } from '../../utils/payslipRows';
 
 const textColumn = (label) => ({ label });
 const nameColumn = (label) => ({ label, kind: 'name' });
 const figureColumn = (label) => ({ label, kind: 'figure' });
+
+export function payslipTable(payslip, locale) {
+  const { t } = locale;
+
+  return {
+    title: t('payslip.lines'),
+    columns: [
+      nameColumn(t('report.line')),
+      textColumn(t('report.sum')),
+      figureColumn(t('figures.pay')),
+    ],
+    rows: payslipRows(payslip, locale).map(({ label, sum = '', amount, isTotal }) => ({
+      cells: [label, sum, amount],
+      isTotal,
+    })),
+  };
+}
 
 export function typesTable(shifts, { t, format }) {
   const cellsFor = (label, totals) => [

@@ -30,6 +30,8 @@ export const isSettings = recordOf({
   biweeklyAnchor: isDate,
   analyticsEnabled: isFlag,
   lastBackupDate: optional(isDate),
+  payMonthStartDay: optional(isAmount),
+  weeklyLimitMinutes: optional(isAmount),
 });
 
 const isShiftType = recordOf({
@@ -37,6 +39,7 @@ const isShiftType = recordOf({
   name: isText,
   kind: oneOf(KINDS),
   baseRate: isAmount,
+  overtimeRate: optional(isAmount),
   standardMinutes: isAmount,
   defaultRestMinutes: isAmount,
   archived: isFlag,

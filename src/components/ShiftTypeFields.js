@@ -44,3 +44,16 @@ export function UsualRestField({ field, typeName }) {
     />
   );
 }
+
+export function OwnOvertimeRateField({ field, typeName, generalRate }) {
+  const { t } = useLocale();
+
+  return (
+    <RateField
+      {...labelled(t('fields.overtimeRate'), typeName)}
+      hint={t('shiftType.overtimeRateHint')}
+      placeholder={generalRate}
+      {...field('overtimeRate')}
+    />
+  );
+}

@@ -1,7 +1,7 @@
 // A backup holds shifts alone. These work out from them what it does not hold.
 import { regularMinutesOf } from './duration';
 import { groupBy } from './lists';
-import { createShiftType, DEFAULT_STANDARD_MINUTES, indexByName, nameKey } from './shiftTypes';
+import { createShiftType, DEFAULT_STANDARD_MINUTES, nameKey } from './shiftTypes';
 import { newestFirst } from './timeline';
 
 // Standard minutes under which the pay formula gives the shift the overtime that it has.
@@ -31,31 +31,4 @@ export function inferShiftTypes(shifts) {
       standardMinutes: inferTypeStandard(group),
     });
   });
-}
-
-export function inferSettings(shifts) {
-  const [newest] = newestFirst(shifts);
-  return {
-    overtimeRate: newest.overtimeRateSnap,
-    sundayMultiplier: newest.sundayMultSnap,
-    holidayMultiplier: newest.holidayMultSnap,
-    intervalMinutes: newest.intervalSnap,
-  };
-}
-
-// The first types, filled in from the shifts that bear their names, then a custom type for each
-// other name. `namesOf` gives a kind's name in every language that the backup may be in.
-export function restoreShiftTypes(shifts, firstTypes, namesOf) {
-  const [newest] = newestFirst(shifts);
-  const unclaimed = indexByName(inferShiftTypes(shifts));
-  const restored = [];
-
-  for (const firstType of firstTypes) {
-    const { id, kind, name } = firstType;
-    const key = [name, ...namesOf(kind)].map(nameKey).find((known) => unclaimed.has(known));
-    if (key) restored.push({ ...unclaimed.get(key), id, kind });
-    else restored.push({ ...firstType, baseRate: kind === 'day' ? newest.baseRateSnap : null });
-    unclaimed.delete(key);
-  }
-  return [...restored, ...unclaimed.values()];
 }

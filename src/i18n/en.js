@@ -80,6 +80,7 @@ export const en = {
     endTime: 'End time',
     from: 'From',
     grossPay: 'Gross pay',
+    grossPayExample: 'Before tax, like 1250%{decimalMark}00',
     holidayMultiplier: 'Holiday multiplier',
     homePeriod: 'Home period',
     homePeriodHint: 'Home adds up your shifts over this period.',
@@ -163,7 +164,7 @@ export const en = {
     found: { one: '1 shift to restore', other: '%{number} shifts to restore' },
     check: 'The rates below come from its newest shifts. Check them, then save.',
     notHeld:
-      'A backup does not hold your currency, periods or week start. Nor does it hold a pay period, a weekly limit or a type’s own overtime rate: set those again in Settings.',
+      'A backup does not hold your currency, periods, week start or weekly overtime limit. Standard hours and a type’s own overtime rate are not held either, only estimated from your shifts.',
     empty: 'This backup has no shifts in it.',
     allInvalid: 'No shift in this file can be read. %{place}: %{problem}',
   },
@@ -253,6 +254,8 @@ export const en = {
   payslip: {
     title: 'Payslip check',
     expected: 'Expected before tax',
+    previous: 'Previous period',
+    next: 'Next period',
     yours: 'What your payslip says',
     verdicts: { matches: 'Matches', short: 'Short by %{amount}', over: 'Over by %{amount}' },
     lines: 'Pay, line by line',
@@ -263,7 +266,7 @@ export const en = {
     remainder: 'Rounding and other differences',
     shiftsPay: 'Pay for shifts',
     weeklyOvertime: 'Weekly overtime (over %{limit})',
-    weeklyOvertimeSum: '%{hours} raised to the overtime rate',
+    weeklyOvertimeSum: '%{hours} × (overtime rate − base rate)',
     total: 'Total before tax',
   },
 
@@ -273,7 +276,8 @@ export const en = {
     intro: 'For an employer who counts differently. None of these changes a saved shift.',
     weekly: 'Weekly overtime',
     weeklyHint: 'Regular hours past a weekly limit, such as 40, are raised to the overtime rate.',
-    weeklyOnly: 'If your overtime is weekly only, set each shift type’s standard hours to 24.',
+    weeklyOnly:
+      'If your overtime is weekly only, set each shift type’s standard hours to 24. A saved shift keeps its own until you open it and apply current rates.',
     byTheMinuteHint: 'Paid by the minute, a new shift’s time is not rounded.',
     saved: 'Payslip settings saved',
   },

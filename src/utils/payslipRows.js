@@ -16,10 +16,12 @@ function lineRow(
 }
 
 export function weeklyOvertimeRow({ limitMinutes, minutes, pay }, { t, format }) {
+  const hours = format.exactHours(minutes);
   return {
     key: 'weeklyOvertime',
     label: t('payslip.weeklyOvertime', { limit: format.hours(limitMinutes) }),
-    sum: t('payslip.weeklyOvertimeSum', { hours: format.exactHours(minutes) }),
+    hours,
+    sum: t('payslip.weeklyOvertimeSum', { hours }),
     amount: format.money(pay),
   };
 }

@@ -83,7 +83,7 @@ test('Home shows weekly overtime as a line of its own', async () => {
   await turnEveryOptionOn();
 
   expect(labelled(/^This pay period.*: \$480\.00$/)).toBeOnTheScreen();
-  expect(screen.getByText('Weekly overtime (over 40 h): +$40.00')).toBeOnTheScreen();
+  expect(screen.getByText('Weekly overtime (over 40 h): 8 h, +$40.00')).toBeOnTheScreen();
 });
 
 test('turning the options on alters no saved shift', async () => {

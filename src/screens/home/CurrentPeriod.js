@@ -25,10 +25,10 @@ export function CurrentPeriod({ today }) {
         title={t(`home.current.${settings.homePeriod}`)}
         subtitle={format.range(period)}
         amount={format.money(totals.pay)}
-        extraLine={weekly && `${weekly.label}: +${weekly.amount}`}
+        extraLine={weekly && `${weekly.label}: ${weekly.hours}, +${weekly.amount}`}
         action={{
           label: t('payslip.title'),
-          onPress: () => navigation.navigate('PayslipCheck', { period }),
+          onPress: () => navigation.navigate('PayslipCheck', { date: today }),
         }}
       />
       <Tiles>

@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { KindIcon } from '../../components/KindIcon';
 import {
+  OwnOvertimeRateField,
   RateAndHoursFields,
   TypeNameField,
   UsualRestField,
@@ -11,7 +12,7 @@ import {
 import { ICON_SIZE, SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 
-export function OtherTypesCard({ form, dayForm }) {
+export function OtherTypesCard({ form, dayForm, isRestoring }) {
   const { t } = useLocale();
   const otherForms = form.typed.typeForms.filter((typeForm) => typeForm !== dayForm);
 
@@ -28,7 +29,15 @@ export function OtherTypesCard({ form, dayForm }) {
           dayRate={dayForm.baseRate}
           isNew={form.addedTypeIds.includes(typeForm.id)}
           onRemove={() => form.removeType(typeForm)}
-        />
+        >
+          {isRestoring && (
+            <OwnOvertimeRateField
+              field={(name) => form.typeField(typeForm, name)}
+              typeName={typeForm.name}
+              generalRate={form.typed.overtimeRate}
+            />
+          )}
+        </OtherType>
       ))}
       <ActionButton icon="plus" label={t('actions.addShiftType')} onPress={form.addType} />
     </Card>
@@ -36,7 +45,7 @@ export function OtherTypesCard({ form, dayForm }) {
 }
 
 // Only a type added on this form can be renamed or removed: shifts may depend on the others.
-function OtherType({ typeForm, field, dayRate, isNew, onRemove }) {
+function OtherType({ typeForm, field, dayRate, isNew, onRemove, children }) {
   const { t } = useLocale();
   const name = typeForm.name.trim() || t('kinds.custom');
 
@@ -60,6 +69,7 @@ function OtherType({ typeForm, field, dayRate, isNew, onRemove }) {
       {isNew && <TypeNameField field={field} />}
       <RateAndHoursFields field={field} typeName={name} ratePlaceholder={dayRate} />
       <UsualRestField field={field} typeName={name} />
+      {children}
     </View>
   );
 }

@@ -44,7 +44,7 @@ export function SetupScreen({ onImportPending }) {
           <OvertimeAndCurrencyFields field={form.field} />
           <UsualRestField typeName={dayForm.name} field={dayField} />
         </Card>
-        <OtherTypesCard form={form} dayForm={dayForm} />
+        <OtherTypesCard form={form} dayForm={dayForm} isRestoring={Boolean(backup)} />
         <MultipliersCard field={form.field} />
         <Card title={t('settings.hoursAndPeriods')}>
           <ChipChoice {...choices.intervalMinutes} {...form.field('intervalMinutes')} />

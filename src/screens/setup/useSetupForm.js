@@ -4,7 +4,7 @@ import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { fillSetupForm, typeFieldName, validateSetupForm } from '../../domain/forms/setupForm';
 import { fillShiftTypeForm } from '../../domain/forms/shiftTypeForm';
-import { inferSettings, restoreShiftTypes } from '../../domain/inference';
+import { restoreSetup } from '../../domain/restore';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { createShiftType, FIRST_KINDS } from '../../domain/shiftTypes';
 import { useForm } from '../../hooks/useForm';
@@ -34,8 +34,9 @@ export function useSetupForm() {
   const { typeForms, currencySymbol } = form.typed;
 
   function fillFromBackup(rows) {
-    const settings = { ...inferSettings(rows), currencySymbol };
-    const shiftTypes = restoreShiftTypes(rows, firstTypes(), namesOfKind).map((shiftType) => ({
+    const restored = restoreSetup(rows, firstTypes(), namesOfKind);
+    const settings = { ...restored.settings, currencySymbol };
+    const shiftTypes = restored.shiftTypes.map((shiftType) => ({
       ...shiftType,
       id: shiftType.id ?? newId(),
     }));

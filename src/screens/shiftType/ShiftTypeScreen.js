@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { FormPage } from '../../components/FormPage';
-import { RateField } from '../../components/NumberFields';
 import {
+  OwnOvertimeRateField,
   RateAndHoursFields,
   TypeNameField,
   UsualRestField,
@@ -50,11 +50,9 @@ export function ShiftTypeScreen({ route }) {
         <TypeNameField field={form.field} />
         <RateAndHoursFields field={form.field} />
         <UsualRestField field={form.field} />
-        <RateField
-          label={t('fields.overtimeRate')}
-          hint={t('shiftType.overtimeRateHint')}
-          placeholder={writeNumber(settings.overtimeRate, decimalMark)}
-          {...form.field('overtimeRate')}
+        <OwnOvertimeRateField
+          field={form.field}
+          generalRate={writeNumber(settings.overtimeRate, decimalMark)}
         />
       </Card>
       {savedType && <ArchiveCard shiftType={savedType} form={form} onDone={finish} />}

@@ -5,16 +5,21 @@ import { QuietText } from '../../components/QuietText';
 import { SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
+import { plusDays } from '../../domain/dates';
 import { periodsUpTo } from '../../domain/periods';
 import { shiftsInRange } from '../../domain/timeline';
 import { totalsOf } from '../../domain/totals';
 import { HoursBar } from './HoursBar';
 
 const BAR_COUNT = 12;
+const DAYS_TO_MID_MONTH = 13;
+
+// A pay month goes by the calendar month that holds most of it.
+const middleOf = (month) => plusDays(month.to, -DAYS_TO_MID_MONTH);
 
 // Each bar has a short tick, and a caption under it wherever the month or the year changes.
-const MONTH_AXIS = { tick: 'monthInitial', caption: 'year' };
-const DAY_AXIS = { tick: 'day', caption: 'shortMonth' };
+const MONTH_AXIS = { dateOf: middleOf, tick: 'monthInitial', caption: 'year' };
+const DAY_AXIS = { dateOf: (period) => period.from, tick: 'day', caption: 'shortMonth' };
 
 export function HoursChart({ mode, today }) {
   const { t, format } = useLocale();
@@ -23,8 +28,8 @@ export function HoursChart({ mode, today }) {
   const bars = periodsUpTo(today, BAR_COUNT, mode, settings).map((period) => ({
     period,
     totals: totalsOf(shiftsInRange(shifts, period)),
-    tick: format.date(period.from, axis.tick),
-    caption: format.date(period.from, axis.caption),
+    tick: format.date(axis.dateOf(period), axis.tick),
+    caption: format.date(axis.dateOf(period), axis.caption),
   }));
   const tallestMinutes = Math.max(...bars.map((bar) => bar.totals.workedMinutes));
 

@@ -15,7 +15,7 @@ export function PeriodActions({ period, title, shiftCount }) {
       <ActionButton
         label={t('payslip.title')}
         accessibilityLabel={`${t('payslip.title')}: ${title}`}
-        onPress={() => navigation.navigate('PayslipCheck', { period })}
+        onPress={() => navigation.navigate('PayslipCheck', { range: period })}
         style={styles.button}
       />
       <ActionButton

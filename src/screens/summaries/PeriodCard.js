@@ -81,7 +81,7 @@ function Pay({ period }) {
     <>
       <Divider />
       <FigureRow label={t('payslip.shiftsPay')} value={format.money(shiftsPay)} />
-      <FigureRow label={weekly.label} value={weekly.amount} tone="overtime" />
+      <FigureRow label={weekly.label} detail={weekly.hours} value={weekly.amount} tone="overtime" />
       <FigureRow isTotal label={t('payslip.total')} value={format.money(total)} tone="pay" />
     </>
   );

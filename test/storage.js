@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { createMemoryStorage } from '../dev/memoryStorage';
 import { toStoredTexts } from '../dev/storedTexts';
 import { NOT_OPENED, savedDataReducer } from '../src/contexts/savedDataReducer';
+import { prepareImport } from '../src/services/backup/prepareImport';
+import { previewImport } from '../src/services/backup/previewImport';
 import { createStore } from '../src/services/storage/store';
 import { buildSettings, DAY, NIGHT } from './builders';
 
@@ -28,4 +31,19 @@ export const isWrite = ({ call }) => call !== 'getItem';
 
 export async function newestStoredShift(storage) {
   return (await shownAfterRestart(storage)).shifts[0];
+}
+
+// Makes one coming write fail, counting from 1.
+export function failWriteNumber(storage, number) {
+  let count = 0;
+  storage.failWhen((made) => {
+    if (isWrite(made)) count += 1;
+    return isWrite(made) && count === number;
+  });
+}
+
+export function importInto({ store, shown }, csvText) {
+  const preview = previewImport(csvText, shown());
+  const now = new Date().toISOString();
+  return store.importShifts(prepareImport(preview, { ...shown(), newId: randomUUID, now }));
 }

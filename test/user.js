@@ -9,7 +9,7 @@ export const button = (name) => screen.getByRole('button', { name });
 export const labelled = (label) => screen.getByLabelText(label);
 export const shiftRows = () => screen.queryAllByRole('button', { name: / shift on / });
 
-async function press(element) {
+export async function press(element) {
   fireEvent.press(element);
   await settle();
 }

@@ -20,8 +20,9 @@ export function useLeaveGuard(isChanged) {
       isDestructive: true,
     });
 
-  usePreventRemove(isChanged, async ({ data }) => {
-    if (isDone.current || (await askToDiscard())) navigation.dispatch(data.action);
+  // Always on, since switching it on at the first keystroke would render the screens underneath.
+  usePreventRemove(true, async ({ data }) => {
+    if (!isChanged || isDone.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   return function leave() {

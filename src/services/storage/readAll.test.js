@@ -66,3 +66,9 @@ test('5,000 shifts all open on storage that rejects reads over 2 MB', async () =
 
   expect((await shownAfterRestart(storage)).shifts).toHaveLength(5000);
 });
+
+test('settings that lack an optional field open with its default', async () => {
+  const storage = storageHolding({ settings: { weeklyLimitMinutes: undefined } });
+
+  expect((await shownAfterRestart(storage)).settings.weeklyLimitMinutes).toBeNull();
+});

@@ -55,7 +55,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.test.js', 'test/**', 'scripts/**', 'plugins/**', '**/*.config.js'],
+    files: ['**/*.test.js', 'test/**', 'bench/**', 'scripts/**', 'plugins/**', '**/*.config.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ]);

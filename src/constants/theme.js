@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { DARK, LIGHT } from './palettes';
 
 // Every colour that Paper reads is set here, so that none of its default purple shows.
@@ -60,9 +60,10 @@ const fonts = configureFonts({
   },
 });
 
-function buildTheme(base, palette, opposite) {
+// PaperProvider fills in the rest. Importing its MD3 themes would bundle every Paper component.
+function buildTheme(palette, opposite) {
   return {
-    ...base,
+    dark: palette === DARK,
     fonts,
     colors: {
       ...paperColors(palette, opposite),
@@ -77,6 +78,6 @@ function buildTheme(base, palette, opposite) {
 }
 
 export const THEMES = {
-  light: buildTheme(MD3LightTheme, LIGHT, DARK),
-  dark: buildTheme(MD3DarkTheme, DARK, LIGHT),
+  light: buildTheme(LIGHT, DARK),
+  dark: buildTheme(DARK, LIGHT),
 };

@@ -1,11 +1,7 @@
-import { newestFirst } from '../domain/timeline';
+import { withoutId } from '../domain/lists';
+import { newestFirst, withShift } from '../domain/timeline';
 
 export const NOT_OPENED = { status: 'opening', settings: null, shiftTypes: [], shifts: [] };
-
-function withoutIds(shifts, ids) {
-  const unwanted = new Set(ids);
-  return shifts.filter((shift) => !unwanted.has(shift.id));
-}
 
 // Keeps `shifts` newest first, which the rest of the app relies on.
 export function savedDataReducer(state, event) {
@@ -23,12 +19,12 @@ export function savedDataReducer(state, event) {
       return { ...state, settings: event.settings };
     case 'shiftTypesStored':
       return { ...state, shiftTypes: event.shiftTypes };
-    case 'shiftsStored': {
-      const ids = event.shifts.map((shift) => shift.id);
-      return { ...state, shifts: newestFirst([...withoutIds(state.shifts, ids), ...event.shifts]) };
-    }
-    case 'shiftsRemoved':
-      return { ...state, shifts: withoutIds(state.shifts, event.ids) };
+    case 'shiftStored':
+      return { ...state, shifts: withShift(state.shifts, event.shift) };
+    case 'shiftRemoved':
+      return { ...state, shifts: withoutId(state.shifts, event.id) };
+    case 'pagesChanged':
+      return { ...state, shifts: newestFirst(event.shifts) };
     default:
       throw new Error(`Unknown event: ${event.type}`);
   }

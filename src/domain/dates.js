@@ -14,13 +14,13 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 
 export const DAYS_PER_WEEK = 7;
 export const WEEK_START = { monday: 1, sunday: 7 };
-export const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const DAYS_IN_EVERY_MONTH = 28;
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 const toText = (instant) => formatISO(instant, { representation: 'date' });
 
 export const localDate = toText;
 export const wallClock = (instant) => ({ date: toText(instant), time: format(instant, 'HH:mm') });
-export const isRealDate = (text) => DATE_PATTERN.test(text) && isValid(parseISO(text));
 export const fallsOnSunday = (date) => isSunday(parseISO(date));
 export const plusDays = (date, days) => toText(addDays(parseISO(date), days));
 export const plusMonths = (date, months) => toText(addMonths(parseISO(date), months));
@@ -31,3 +31,9 @@ export const lastOfMonth = (date) => toText(endOfMonth(parseISO(date)));
 // date-fns calls Sunday 0 where the settings call it 7.
 export const firstOfWeek = (date, weekStart) =>
   toText(startOfWeek(parseISO(date), { weekStartsOn: weekStart % DAYS_PER_WEEK }));
+
+// Launch checks every stored date, so only one that could be past its month's end is parsed.
+export function isRealDate(text) {
+  if (!DATE_PATTERN.test(text)) return false;
+  return Number(text.slice(-2)) <= DAYS_IN_EVERY_MONTH || isValid(parseISO(text));
+}

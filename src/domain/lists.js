@@ -13,3 +13,7 @@ export function sumBy(items, numberOf) {
   for (const item of items) sum += numberOf(item);
   return sum;
 }
+
+export function withoutId(records, id) {
+  return records.filter((record) => record.id !== id);
+}

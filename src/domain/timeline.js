@@ -1,5 +1,6 @@
 import { daysBetween, plusDays } from './dates';
 import { MINUTES_PER_DAY, minutesSinceMidnight, spanMinutes } from './duration';
+import { withoutId } from './lists';
 
 export function compareStarts(one, other) {
   if (one.date !== other.date) return one.date < other.date ? -1 : 1;
@@ -13,6 +14,14 @@ export function newestFirst(shifts) {
 
 export function oldestFirst(shifts) {
   return [...shifts].sort(compareStarts);
+}
+
+// Puts a new or edited shift in its place among shifts that are newest first.
+export function withShift(shifts, shift) {
+  const result = withoutId(shifts, shift.id);
+  const firstOlder = result.findIndex((other) => compareStarts(other, shift) < 0);
+  result.splice(firstOlder === -1 ? result.length : firstOlder, 0, shift);
+  return result;
 }
 
 export function shiftsInRange(shifts, { from, to }) {

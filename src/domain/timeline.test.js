@@ -1,5 +1,5 @@
 import { buildNightShift, buildShift, TUESDAY } from '../../test/builders';
-import { findOverlap, newestFirst } from './timeline';
+import { findOverlap, newestFirst, withShift } from './timeline';
 
 test('a night overlaps an early start on the next day', () => {
   const early = buildShift({ date: TUESDAY, startTime: '05:59' });
@@ -24,4 +24,15 @@ test('shifts on one day are ordered by their start', () => {
   const night = buildNightShift();
 
   expect(newestFirst([day, night])).toEqual([night, day]);
+});
+
+test.each([
+  ['2027-01-30', 0],
+  ['2027-01-15', 1],
+  ['2027-01-01', 2],
+])('a shift on %s takes place %d among those of the 20th and the 10th', (date, place) => {
+  const shifts = [buildShift({ date: '2027-01-20' }), buildShift({ date: '2027-01-10' })];
+  const shift = buildShift({ date });
+
+  expect(withShift(shifts, shift).indexOf(shift)).toBe(place);
 });

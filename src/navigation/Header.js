@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { Appbar, Text, useTheme } from 'react-native-paper';
+import { Platform, StyleSheet, View } from 'react-native';
+import { IconButton, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ONE_LINE_FONT_SCALE, SPACE, TOUCH_TARGET } from '../constants/layout';
 import { useLocale } from '../contexts/LocaleContext';
+
+const BACK_ICON = Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left';
 
 export function renderHeader({ options, back, navigation }) {
   return <Header title={options.title} onBack={back && navigation.goBack} />;
@@ -18,7 +20,9 @@ function Header({ title, onBack }) {
       <View style={styles.bar}>
         <View style={styles.side}>
           {onBack && (
-            <Appbar.BackAction
+            <IconButton
+              icon={BACK_ICON}
+              iconColor={colors.onSurface}
               accessibilityLabel={t('actions.back')}
               onPress={() => onBack()}
               style={styles.side}

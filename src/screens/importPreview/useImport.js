@@ -13,18 +13,17 @@ export function useImport(preview) {
   const { newId } = useAdapters();
   const analytics = useAnalytics();
   const { t, format } = useLocale();
-  const { shifts, shiftTypes } = useSavedData();
+  const { shiftTypes } = useSavedData();
   const store = useStore();
   const toast = useToast();
-  const [countBefore] = useState(shifts.length);
+  const [added, setAdded] = useState(0);
   const [wasTried, setWasTried] = useState(false);
   const total = preview.newRows.length;
-  const added = shifts.length - countBefore;
 
   const task = useLongTask(async () => {
     setWasTried(true);
     const now = new Date().toISOString();
-    await store.importShifts(prepareImport(preview, { shiftTypes, newId, now }));
+    await store.importShifts(prepareImport(preview, { shiftTypes, newId, now }), setAdded);
     analytics.track('csv_imported', {
       added: total,
       duplicates: preview.duplicateRows.length,

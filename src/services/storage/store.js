@@ -1,17 +1,17 @@
+import { withoutId } from '../../domain/lists';
 import { pageKey, PAGE_SIZE, SETTINGS_KEY, SHIFT_TYPES_KEY } from './keys';
 import { createQueue } from './queue';
 import { readAll } from './readAll';
 
 const holds = (records, id) => records.some((record) => record.id === id);
-const without = (records, id) => records.filter((record) => record.id !== id);
 
 function withRecord(records, record) {
   if (!holds(records, record.id)) return [...records, record];
   return records.map((other) => (other.id === record.id ? record : other));
 }
 
-// The only code that writes to storage. It reports each key's change to `dispatch` after that
-// write succeeds, so the screens show what is stored even when a longer change fails half way.
+// The only code that writes to storage. It reports a change to `dispatch` only once it is
+// written, so the screens show what is stored even when a longer change fails half way.
 // Changes to several keys go in an order that is safe to cut short and to repeat.
 export function createStore(storage, dispatch) {
   let stored = null;
@@ -28,6 +28,11 @@ export function createStore(storage, dispatch) {
   function reportOpened() {
     const { settings, shiftTypes, pages } = stored;
     dispatch({ type: 'opened', settings, shiftTypes, shifts: pages.flat() });
+  }
+
+  // Once for a whole run of pages, since each report renders every open screen.
+  function reportPages() {
+    dispatch({ type: 'pagesChanged', shifts: stored.pages.flat() });
   }
 
   async function write(key, value) {
@@ -73,34 +78,42 @@ export function createStore(storage, dispatch) {
   async function saveShift(shift) {
     const page = pageHolding(shift.id) ?? pageWithRoom();
     await writePage(page.index, withRecord(page.shifts, shift));
-    dispatch({ type: 'shiftsStored', shifts: [shift] });
+    dispatch({ type: 'shiftStored', shift });
   }
 
   async function deleteShift(id) {
     const page = pageHolding(id);
     if (!page) return;
-    await writePage(page.index, without(page.shifts, id));
-    dispatch({ type: 'shiftsRemoved', ids: [id] });
+    await writePage(page.index, withoutId(page.shifts, id));
+    dispatch({ type: 'shiftRemoved', id });
   }
 
-  async function importShifts({ addedTypes, shifts }) {
+  // Skips shifts that are already stored, and tells `onProgress` how many of them all now are.
+  async function importShifts({ addedTypes, shifts }, onProgress) {
     if (addedTypes.length > 0) await writeShiftTypes([...stored.shiftTypes, ...addedTypes]);
 
     const storedIds = new Set(stored.pages.flat().map((shift) => shift.id));
     const waiting = shifts.filter((shift) => !storedIds.has(shift.id));
-    while (waiting.length > 0) {
-      const page = pageWithRoom();
-      const batch = waiting.splice(0, PAGE_SIZE - page.shifts.length);
-      await writePage(page.index, [...page.shifts, ...batch]);
-      dispatch({ type: 'shiftsStored', shifts: batch });
+    try {
+      while (waiting.length > 0) {
+        const page = pageWithRoom();
+        const batch = waiting.splice(0, PAGE_SIZE - page.shifts.length);
+        await writePage(page.index, [...page.shifts, ...batch]);
+        onProgress?.(shifts.length - waiting.length);
+      }
+    } finally {
+      reportPages();
     }
   }
 
   async function deleteAll() {
-    while (stored.pages.length > 0) {
-      await storage.removeItem(pageKey(stored.pages.length - 1));
-      const removed = stored.pages.pop();
-      dispatch({ type: 'shiftsRemoved', ids: removed.map((shift) => shift.id) });
+    try {
+      while (stored.pages.length > 0) {
+        await storage.removeItem(pageKey(stored.pages.length - 1));
+        stored.pages.pop();
+      }
+    } finally {
+      reportPages();
     }
 
     await storage.removeItem(SETTINGS_KEY);
@@ -119,7 +132,7 @@ export function createStore(storage, dispatch) {
     finishSetup: queued(finishSetup),
     updateSettings: queued((changes) => writeSettings({ ...stored.settings, ...changes })),
     saveShiftType: queued((type) => writeShiftTypes(withRecord(stored.shiftTypes, type))),
-    deleteShiftType: queued((id) => writeShiftTypes(without(stored.shiftTypes, id))),
+    deleteShiftType: queued((id) => writeShiftTypes(withoutId(stored.shiftTypes, id))),
     saveShift: queued(saveShift),
     deleteShift: queued(deleteShift),
     importShifts: queued(importShifts),

@@ -5,22 +5,22 @@ import { accept, refuse } from '../../../domain/validation/readings';
 //
 // A convention maps a text to its value, or to null. Gives a Map from each text to its reading.
 export function readByProvenConvention(texts, { conventions, ifUnproven, unreadable, ambiguous }) {
-  const fitsByText = new Map();
+  const valuesByText = new Map();
   const proven = new Set();
   for (const text of new Set(texts)) {
-    const fits = conventions.filter((read) => read(text) !== null);
-    if (fits.length === 1) proven.add(fits[0]);
-    fitsByText.set(text, fits);
+    const readings = conventions.map((read) => read(text));
+    const values = readings.filter((value) => value !== null);
+    if (values.length === 1) proven.add(conventions[readings.indexOf(values[0])]);
+    valuesByText.set(text, values);
   }
   if (proven.size === 0 && ifUnproven) proven.add(ifUnproven);
   const [readAsProven] = proven;
 
-  function readText(text, fits) {
-    if (fits.length === 0) return refuse(unreadable);
-    const values = fits.map((read) => read(text));
+  function readText(text, values) {
+    if (values.length === 0) return refuse(unreadable);
     if (values.every((value) => value === values[0])) return accept(values[0]);
     return proven.size === 1 ? accept(readAsProven(text)) : refuse(ambiguous, { text });
   }
 
-  return new Map([...fitsByText].map(([text, fits]) => [text, readText(text, fits)]));
+  return new Map([...valuesByText].map(([text, values]) => [text, readText(text, values)]));
 }

@@ -50,6 +50,11 @@ module.exports = defineConfig([
         'error',
         { name: 'date-fns', message: 'Import one function, such as date-fns/format.' },
         { name: '@expo/vector-icons', message: "This ships every icon font. Use Paper's Icon." },
+        {
+          name: 'react-native-paper',
+          importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+          message: 'These bundle every Paper component.',
+        },
       ],
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
     },

@@ -33,13 +33,14 @@ export async function newestStoredShift(storage) {
   return (await shownAfterRestart(storage)).shifts[0];
 }
 
-// Makes one coming write fail, counting from 1.
+// Makes one coming write fail, counting from 1. Gives a function that says whether it has.
 export function failWriteNumber(storage, number) {
   let count = 0;
   storage.failWhen((made) => {
     if (isWrite(made)) count += 1;
     return isWrite(made) && count === number;
   });
+  return () => number > 0 && count >= number;
 }
 
 export function importInto({ store, shown }, csvText) {

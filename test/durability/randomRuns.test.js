@@ -27,6 +27,7 @@ const STEPS = {
   }),
   changeSettings: ({ store, number }) => ({
     intent: new Map(),
+    settings: { overtimeRate: number },
     run: () => store.updateSettings({ overtimeRate: number }),
   }),
 };
@@ -52,12 +53,14 @@ const anyRun = fc.array(
 
 // Takes a step, and brings `expected` up to date. A step that fails may have done part of its work.
 async function take({ name, number, failingWrite }, { storage, store, shown }, expected) {
-  const { settings, shifts } = shown();
+  const { shifts } = shown();
   const context = { store, shifts, number, someShift: shifts[number % shifts.length] };
-  const { intent, run } = settings ? STEPS[name](context) : settingUp(context);
+  const { intent, settings, run } = shown().settings ? STEPS[name](context) : settingUp(context);
 
-  failWriteNumber(storage, failingWrite);
+  const hasFailed = failWriteNumber(storage, failingWrite);
   const [{ status }] = await Promise.allSettled([run()]);
+  expect(status).toBe(hasFailed() ? 'rejected' : 'fulfilled');
+  if (settings && !hasFailed()) expect(shown().settings).toMatchObject(settings);
 
   const shownById = byId(shown().shifts);
   for (const [id, shift] of intent) {

@@ -1,38 +1,39 @@
 // The files in fixtures/ are as a released version wrote them. Never edit one: add a folder.
 import { readFileSync } from 'node:fs';
 import { createMemoryStorage } from '../../dev/memoryStorage';
-import { launch, launchFreshInstall } from '../launch';
-import { confirmImport, labelled, openTab, pickBackup, tap } from '../user';
+import { asBackedUp, previewOf } from '../backups';
+import { launch } from '../launch';
+import { shownAfterRestart } from '../storage';
+import { labelled } from '../user';
 
-const fixture = (path) => readFileSync(`${__dirname}/fixtures/${path}`);
+const fixture = (path) => readFileSync(`${__dirname}/fixtures/${path}`, 'utf8');
 
-function launchOnStored(path) {
-  const values = Object.entries(JSON.parse(fixture(path)));
-  const texts = Object.fromEntries(values.map(([key, value]) => [key, JSON.stringify(value)]));
-  return launch({ storage: createMemoryStorage(texts) });
+function storageOf(values) {
+  const texts = Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]);
+  return createMemoryStorage(Object.fromEntries(texts));
 }
 
-test('data stored by 1.0.0 opens with its shifts', async () => {
-  await launchOnStored('1.0.0/storage.json');
+describe('version 1.0.0', () => {
+  const stored = JSON.parse(fixture('1.0.0/storage.json'));
+  const shifts = [...stored.shifts, ...stored['shifts.3']];
 
-  await openTab('History');
+  test('stored data opens with every field', async () => {
+    expect(await shownAfterRestart(storageOf(stored))).toMatchObject({
+      settings: stored.settings,
+      shiftTypes: stored.shiftTypes,
+      shifts: [...shifts].reverse(),
+    });
+  });
 
-  expect(labelled('January 2027: 22.62 h, €335.33')).toBeOnTheScreen();
-});
+  test('stored data shows its pay on Home', async () => {
+    await launch({ storage: storageOf(stored) });
 
-test('data stored by 1.0.0 opens with its settings', async () => {
-  await launchOnStored('1.0.0/storage.json');
+    expect(labelled('This pay period, Dec 21, 2026 – Jan 20, 2027: €335.33')).toBeOnTheScreen();
+  });
 
-  expect(labelled(/^This pay period, Dec 21, 2026 – Jan 20, 2027/)).toBeOnTheScreen();
-});
+  test('a backup imports with every field', () => {
+    const { newRows } = previewOf(fixture('1.0.0/backup.csv'));
 
-test('a backup exported by 1.0.0 restores', async () => {
-  await launchFreshInstall();
-
-  await pickBackup('Restore from a backup', fixture('1.0.0/backup.csv'));
-  await tap('Save');
-  await confirmImport();
-
-  await openTab('History');
-  expect(labelled('January 2027: 22.62 h, $335.33')).toBeOnTheScreen();
+    expect(newRows.map(asBackedUp)).toEqual(shifts.map(asBackedUp));
+  });
 });

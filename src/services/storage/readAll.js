@@ -6,6 +6,9 @@ import { fitTogether, isSettings, isShiftPage, isShiftTypeList } from './shapes'
 // This many pages hold four centuries of work.
 const MAX_DAMAGED_PAGES = 400;
 
+// iOS reads a page whose file is lost as missing. Looking further tells that gap from the end.
+const MISSING_PAGES_AT_THE_END = 4;
+
 async function readEntry(storage, key, hasRightShape) {
   let text = null;
   try {
@@ -21,13 +24,14 @@ async function readEntry(storage, key, hasRightShape) {
 async function readPages(storage) {
   const pages = [];
   let damagedCount = 0;
-  while (damagedCount < MAX_DAMAGED_PAGES) {
+  let missingInARow = 0;
+  while (damagedCount < MAX_DAMAGED_PAGES && missingInARow < MISSING_PAGES_AT_THE_END) {
     const page = await readEntry(storage, pageKey(pages.length), isShiftPage);
-    if (page.isMissing) break;
+    missingInARow = page.isMissing ? missingInARow + 1 : 0;
     if (page.isDamaged) damagedCount += 1;
     pages.push(page);
   }
-  return pages;
+  return pages.slice(0, pages.length - missingInARow);
 }
 
 function joinReadableText(entries) {
@@ -48,7 +52,8 @@ export async function readAll(storage) {
     shiftTypes: shiftTypes.value ?? [],
     pages: pages.map((page) => page.value ?? []),
   };
-  if (entries.some((entry) => entry.isDamaged) || !fitTogether(stored)) {
+  const hasGap = pages.some((page) => page.isMissing);
+  if (hasGap || entries.some((entry) => entry.isDamaged) || !fitTogether(stored)) {
     return { stored, isWhole: false, readableText: joinReadableText(entries) };
   }
   return { stored, isWhole: true };

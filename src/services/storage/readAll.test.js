@@ -72,3 +72,22 @@ test('settings that lack an optional field open with its default', async () => {
 
   expect((await shownAfterRestart(storage)).settings.weeklyLimitMinutes).toBeNull();
 });
+
+describe('when a page before the last is missing', () => {
+  let storage;
+
+  beforeEach(async () => {
+    storage = twoPages();
+    await storage.removeItem('shifts');
+  });
+
+  test('the data is unreadable, not shorter', async () => {
+    expect((await shownAfterRestart(storage)).status).toBe('unreadable');
+  });
+
+  test('deleting all data removes the later pages too', async () => {
+    await (await openStore(storage)).store.deleteAll();
+
+    expect(storage.contents()).toEqual({});
+  });
+});

@@ -12,6 +12,7 @@ import { ConfirmProvider } from './src/contexts/ConfirmContext';
 import { LocaleProvider } from './src/contexts/LocaleContext';
 import { SavedDataProvider } from './src/contexts/SavedDataContext';
 import { ToastProvider } from './src/contexts/ToastContext';
+import { AfterSplash } from './src/navigation/AfterSplash';
 import { Root } from './src/navigation/Root';
 import { CrashBoundary } from './src/screens/crash/CrashBoundary';
 
@@ -25,9 +26,9 @@ export function App({ adapters }) {
               <AnalyticsProvider>
                 <LocaleProvider>
                   <AppearanceProvider>
-                    <CrashBoundary>
+                    <AfterSplash>
                       <ScreensAndOverlays />
-                    </CrashBoundary>
+                    </AfterSplash>
                   </AppearanceProvider>
                 </LocaleProvider>
               </AnalyticsProvider>
@@ -42,15 +43,17 @@ export function App({ adapters }) {
 // Dialogs get their own host here, so that they see every context and the toast shows over them.
 function ScreensAndOverlays() {
   return (
-    <ToastProvider>
-      <ConfirmProvider>
-        <DialogHost>
-          <Root />
-          <ConfirmDialog />
-        </DialogHost>
-        <Toast />
-      </ConfirmProvider>
-    </ToastProvider>
+    <CrashBoundary>
+      <ToastProvider>
+        <ConfirmProvider>
+          <DialogHost>
+            <Root />
+            <ConfirmDialog />
+          </DialogHost>
+          <Toast />
+        </ConfirmProvider>
+      </ToastProvider>
+    </CrashBoundary>
   );
 }
 

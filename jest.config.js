@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/bench'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/bench', '<rootDir>/plugins'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   moduleNameMapper: {
     // The compiled copy reports a false worklet error under Jest.

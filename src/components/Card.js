@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, SPACE } from '../constants/layout';
+import { RADIUS, SHADOW, SPACE } from '../constants/layout';
 import { QuietText } from './QuietText';
 
 // With `holdsRows`, the content runs from edge to edge, so that a pressed row lights up whole.
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     gap: SPACE.medium,
     padding: SPACE.medium,
     borderRadius: RADIUS.card,
-    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)',
+    boxShadow: SHADOW.card,
   },
   dense: { gap: SPACE.small },
   rows: { marginHorizontal: -SPACE.medium, marginVertical: -SPACE.small },

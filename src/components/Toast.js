@@ -6,6 +6,7 @@ import {
   FLOATING_BUTTON_ROOM,
   ICON_SIZE,
   RADIUS,
+  SHADOW,
   SPACE,
   TAB_BAR_HEIGHT,
 } from '../constants/layout';
@@ -62,7 +63,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     padding: SPACE.medium,
     borderRadius: RADIUS.card,
-    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.24)',
+    boxShadow: SHADOW.floating,
   },
   text: { flexShrink: 1, fontWeight: '500' },
 });

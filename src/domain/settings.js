@@ -2,9 +2,12 @@ import { PAY_PERIOD_KINDS } from './periods';
 
 export const BY_THE_MINUTE = 1;
 export const INTERVALS = [15, 30, 60, BY_THE_MINUTE];
+export const APPEARANCES = ['system', 'light', 'dark'];
 
 // Stored settings may lack these, and then take these values.
 export const OPTIONAL_SETTINGS = {
+  appearance: 'system',
+  language: 'system',
   lastBackupDate: null,
   payMonthStartDay: null,
   weeklyLimitMinutes: null,

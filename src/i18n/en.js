@@ -300,6 +300,16 @@ export const en = {
     yourData: 'Your data',
     storageText:
       'Your shifts, notes and rates are stored on this device, with no account. Your phone’s own backup may include them.',
+    version: 'Clockpenny, version %{version}',
+  },
+
+  display: {
+    title: 'Display',
+    appearance: 'Appearance',
+    appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    languageHint: 'Your shift types keep their names. You can rename each one.',
+    languages: { system: 'System', en: 'English', es: 'Español' },
   },
 
   rates: {

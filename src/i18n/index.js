@@ -1,12 +1,14 @@
-import { enUS } from 'date-fns/locale/en-US';
+import { enUS as englishDates } from 'date-fns/locale/en-US';
+import { es as spanishDates } from 'date-fns/locale/es';
 import { I18n } from 'i18n-js';
 import { en } from './en';
+import { es } from './es';
 
-export const DATE_LOCALES = { en: enUS };
+export const TEXTS = { en, es };
+export const DATE_LOCALES = { en: englishDates, es: spanishDates };
+export const LANGUAGES = Object.keys(TEXTS);
 
-export const LANGUAGES = Object.keys(DATE_LOCALES);
-
-const i18n = new I18n({ en });
+const i18n = new I18n(TEXTS);
 
 export function createTranslator(language) {
   return (key, values) => i18n.t(key, { ...values, locale: language });
@@ -14,4 +16,8 @@ export function createTranslator(language) {
 
 export function inEveryLanguage(key) {
   return LANGUAGES.map((language) => createTranslator(language)(key));
+}
+
+export function firstSupported(wishes) {
+  return wishes.find((language) => LANGUAGES.includes(language)) ?? 'en';
 }

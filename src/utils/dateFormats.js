@@ -4,9 +4,14 @@ import { parseISO } from 'date-fns/parseISO';
 // Any day on which no clock changed will do for showing a time.
 const PLAIN_DAY = '2001-01-10';
 
+// These always begin a line, where even a Spanish day or month takes a capital.
+const CAPITALISED = ['dayAndDate', 'weekdayAndDay', 'weekday', 'monthAndYear', 'monthInitial'];
+
 export function createDateFormats({ uses24HourClock, dateLocale, t }) {
-  const write = (text, pattern) =>
-    format(parseISO(text), t(`datePatterns.${pattern}`), { locale: dateLocale });
+  function write(text, pattern) {
+    const written = format(parseISO(text), t(`datePatterns.${pattern}`), { locale: dateLocale });
+    return CAPITALISED.includes(pattern) ? written[0].toUpperCase() + written.slice(1) : written;
+  }
 
   const time = (text) => (uses24HourClock ? text : write(`${PLAIN_DAY}T${text}`, 'twelveHourTime'));
 

@@ -8,6 +8,9 @@ export function createFakeAdapters({ storage, phoneLocale }) {
   return {
     storage,
     newId: randomUUID,
+    appVersion: '1.2.3',
+    applyAppearance: jest.fn(),
+    hideSplash: jest.fn(),
     analytics: createFakeAnalytics(),
     watchForCrashes: jest.fn(),
     dateTimePicker: fakePicker,

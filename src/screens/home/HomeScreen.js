@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { FAB, useTheme } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
-import { FLOATING_BUTTON_ROOM, ONE_LINE_FONT_SCALE, SPACE } from '../../constants/layout';
+import { FLOATING_BUTTON_ROOM, RADIUS, SHADOW, SPACE } from '../../constants/layout';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { useToday } from '../../hooks/useToday';
@@ -13,7 +13,6 @@ import { UsualShifts } from './UsualShifts';
 
 export function HomeScreen({ navigation }) {
   const { t } = useLocale();
-  const { colors } = useTheme();
   const { shifts } = useSavedData();
   const today = useToday();
 
@@ -26,14 +25,14 @@ export function HomeScreen({ navigation }) {
         <ThisWeek today={today} />
         <MonthComparisonCard today={today} />
       </Page>
-      <FAB
-        icon="plus"
-        label={t('actions.addShift')}
-        color={colors.onPrimary}
-        labelMaxFontSizeMultiplier={ONE_LINE_FONT_SCALE}
-        onPress={() => navigation.navigate('ShiftEditor')}
-        style={[styles.addButton, { backgroundColor: colors.primary }]}
-      />
+      <View style={styles.floating}>
+        <ActionButton
+          mode="contained"
+          icon="plus"
+          label={t('actions.addShift')}
+          onPress={() => navigation.navigate('ShiftEditor')}
+        />
+      </View>
     </View>
   );
 }
@@ -41,5 +40,11 @@ export function HomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   page: { paddingBottom: FLOATING_BUTTON_ROOM },
-  addButton: { position: 'absolute', right: SPACE.medium, bottom: SPACE.medium },
+  floating: {
+    position: 'absolute',
+    right: SPACE.medium,
+    bottom: SPACE.medium,
+    borderRadius: RADIUS.round,
+    boxShadow: SHADOW.floating,
+  },
 });

@@ -4,9 +4,9 @@ import { ListRow } from '../../components/ListRow';
 import { usePicker } from '../../components/picker/usePicker';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
-import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useSettingChoices } from '../../hooks/useSettingChoices';
 import { ChoiceRow } from './ChoiceRow';
+import { useChangeSettings } from './useChangeSettings';
 
 export function PeriodsCard() {
   const navigation = useNavigation();

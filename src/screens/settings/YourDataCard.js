@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { UsageStatisticsRow } from '../../components/UsageStatisticsRow';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
-import { useChangeSettings } from '../../hooks/useChangeSettings';
+import { useChangeSettings } from './useChangeSettings';
 
 export function YourDataCard() {
   const { t } = useLocale();

@@ -4,9 +4,9 @@ import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { useToast } from '../../contexts/ToastContext';
 import { localDate } from '../../domain/dates';
-import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useLongTask } from '../../hooks/useLongTask';
 import { writeBackup } from '../../services/backup/writeBackup';
+import { useChangeSettings } from './useChangeSettings';
 
 export function useExportCsv() {
   const { cacheFiles, shareFile } = useAdapters();

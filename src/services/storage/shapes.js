@@ -2,7 +2,7 @@
 import { isRealDate, WEEK_START } from '../../domain/dates';
 import { TIME_PATTERN } from '../../domain/duration';
 import { PERIOD_KINDS } from '../../domain/periods';
-import { INTERVALS } from '../../domain/settings';
+import { APPEARANCES, INTERVALS } from '../../domain/settings';
 import { activeTypes, KINDS } from '../../domain/shiftTypes';
 
 const isText = (value) => typeof value === 'string';
@@ -29,6 +29,8 @@ export const isSettings = recordOf({
   weekStart: oneOf(Object.values(WEEK_START)),
   biweeklyAnchor: isDate,
   analyticsEnabled: isFlag,
+  appearance: oneOf([...APPEARANCES, undefined]),
+  language: optional(isText),
   lastBackupDate: optional(isDate),
   payMonthStartDay: optional(isAmount),
   weeklyLimitMinutes: optional(isAmount),

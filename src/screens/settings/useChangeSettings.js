@@ -1,6 +1,6 @@
-import { useLocale } from '../contexts/LocaleContext';
-import { useStore } from '../contexts/SavedDataContext';
-import { useAttempt } from './useAttempt';
+import { useLocale } from '../../contexts/LocaleContext';
+import { useStore } from '../../contexts/SavedDataContext';
+import { useAttempt } from '../../hooks/useAttempt';
 
 export function useChangeSettings() {
   const { t } = useLocale();

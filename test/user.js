@@ -47,7 +47,7 @@ export async function finishSetup({ dayRate = '10', overtimeRate = '15' } = {}) 
   await tap('Save');
 }
 
-export async function fillShift({ shiftType, date, start, end, rest, notes }) {
+async function fillShift({ shiftType, date, start, end, rest, notes }) {
   if (shiftType) await choose(shiftType);
   if (date) await pick('Date', date);
   if (start) await pick('Start time', start);

@@ -4,9 +4,9 @@ import { Chip } from './Chip';
 import { FieldFrame } from './FieldFrame';
 
 // The least width of a chip, by how many share a row. Each leaves room for the gaps.
-const LEAST_WIDTHS = { 2: '48%', 3: '30%', 4: '20%' };
+const LEAST_WIDTHS = { 2: '48%', 3: '30%' };
 
-export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, perRow = 4 }) {
+export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, perRow }) {
   return (
     <FieldFrame label={hidesLabel ? undefined : label} hint={hint}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
@@ -17,7 +17,7 @@ export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, 
             role="radio"
             isSelected={optionValue === value}
             onPress={() => onChange(optionValue)}
-            style={[styles.chip, { minWidth: LEAST_WIDTHS[perRow] }]}
+            style={[styles.chip, perRow && { minWidth: LEAST_WIDTHS[perRow] }]}
           />
         ))}
       </View>

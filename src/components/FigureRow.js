@@ -4,6 +4,8 @@ import { SPACE } from '../constants/layout';
 import { Figure } from './Figure';
 import { QuietText } from './QuietText';
 
+const unbroken = (text) => text.replaceAll(' ', '\u00A0');
+
 // A label on the left and its value on the right. A value too long to share the line gets its own.
 export function FigureRow({ label, detail, value, tone, isTotal, leading }) {
   const variant = isTotal ? 'titleMedium' : 'bodyMedium';
@@ -15,7 +17,7 @@ export function FigureRow({ label, detail, value, tone, isTotal, leading }) {
         {leading}
         <Text variant={variant} style={styles.labelText}>
           {label}
-          {detail && <QuietText variant="bodyMedium"> · {detail}</QuietText>}
+          {detail && <QuietText variant="bodyMedium"> · {unbroken(detail)}</QuietText>}
         </Text>
       </View>
       <Figure variant={variant} tone={tone} style={styles.value}>

@@ -3,7 +3,7 @@ import { Icon, useTheme } from 'react-native-paper';
 import { KIND_ICONS } from '../constants/kindIcons';
 import { ICON_SIZE, RADIUS } from '../constants/layout';
 
-export const DISC_SIZE = 36;
+const DISC_SIZE = 36;
 
 // Added to a hex colour to make a faint tint of it.
 const TINT_ALPHA = '24';

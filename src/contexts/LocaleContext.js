@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
-import { firstSupported } from '../i18n';
+import { languageFor } from '../i18n';
 import { createLocale } from '../utils/locale';
 import { useAdapters } from './AdaptersContext';
 import { useSavedData } from './SavedDataContext';
@@ -25,7 +25,7 @@ function usePhoneLocale() {
 export function LocaleProvider({ children }) {
   const phoneLocale = usePhoneLocale();
   const { settings } = useSavedData();
-  const language = firstSupported([settings?.language, ...phoneLocale.languages]);
+  const language = languageFor(settings?.language, phoneLocale.languages);
   const currencySymbol = settings?.currencySymbol ?? '';
 
   const locale = useMemo(

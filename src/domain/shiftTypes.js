@@ -51,3 +51,12 @@ export function isTypeInUse(shiftType, shifts) {
 export function overtimeRateOf(shiftType, settings) {
   return shiftType.overtimeRate ?? settings.overtimeRate;
 }
+
+// The first types that still bear a name the app gave them, each under its name from `nameOf`.
+export function renamedFirstTypes(shiftTypes, { givenNamesOf, nameOf }) {
+  const taken = indexByName(shiftTypes);
+  return shiftTypes
+    .filter(({ kind, name }) => FIRST_KINDS.includes(kind) && givenNamesOf(kind).includes(name))
+    .map((shiftType) => ({ ...shiftType, name: nameOf(shiftType.kind) }))
+    .filter(({ name }) => !taken.has(nameKey(name)));
+}

@@ -308,7 +308,7 @@ export const en = {
     appearance: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     language: 'Language',
-    languageHint: 'Your shift types keep their names. You can rename each one.',
+    languageHint: 'A saved shift keeps the type name that it was saved with.',
     languages: { system: 'System', en: 'English', es: 'Español' },
   },
 

@@ -179,7 +179,7 @@ export const es = {
     daySpoken: '%{day}: %{work}',
     todaySpoken: 'Hoy, %{day}: %{work}',
     noShift: 'sin turno',
-    comparison: 'Comparación de %{currentMonth} con %{previousMonth}',
+    comparison: 'De %{previousMonth} a %{currentMonth}',
     previousMonth: '%{previous} en %{previousMonth}',
     comparisonSpoken:
       '%{label}: %{currentMonth} %{current}, %{previousMonth} %{previous}, cambio %{change} (%{percent})',
@@ -305,7 +305,7 @@ export const es = {
     appearance: 'Apariencia',
     appearances: { system: 'Como el sistema', light: 'Clara', dark: 'Oscura' },
     language: 'Idioma',
-    languageHint: 'Tus tipos de turno conservan su nombre. Puedes cambiarlo en cada uno.',
+    languageHint: 'Un turno guardado conserva el nombre de tipo con el que se guardó.',
     languages: { system: 'Como el sistema', en: 'English', es: 'Español' },
   },
 
@@ -323,7 +323,7 @@ export const es = {
   shiftType: {
     editTitle: 'Editar tipo de turno',
     nameAndPay: 'Nombre y pago',
-    summary: '%{rate}/h, y %{overtimeRate}/h después de %{hours}',
+    summary: '%{rate}/h, y %{overtimeRate}/h tras %{hours}',
     overtimeRateHint: 'Déjala en blanco para usar tu tarifa general de hora extra.',
     saved: 'Tipo de turno guardado',
     archiveOrDelete: 'Archivar o eliminar',

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { firstSupported, TEXTS } from '.';
+import { languageFor, TEXTS } from '.';
 
 // Each text under its dotted key. A plural's forms count as one text.
 function flatten(texts, prefix = '') {
@@ -55,5 +55,5 @@ test.each([
   [['ca', 'es', 'en'], 'es'],
   [['fr'], 'en'],
 ])('a phone that prefers %j gets %s', (wishes, language) => {
-  expect(firstSupported(wishes)).toBe(language);
+  expect(languageFor('system', wishes)).toBe(language);
 });

@@ -1,6 +1,7 @@
 import { HEADER } from '../backups';
-import { buildShift } from '../builders';
+import { buildShift, DAY, NIGHT } from '../builders';
 import { launch, launchFreshInstall, restart } from '../launch';
+import { shownAfterRestart } from '../storage';
 import { button, choose, labelled, openSetting, openTab, tap, type } from '../user';
 
 const COLOMBIAN_PHONE = { languages: ['es'], regionCode: 'CO', decimalMark: ',', groupMark: '.' };
@@ -28,6 +29,20 @@ test('a language chosen in Settings outlasts a restart', async () => {
   await restart(app);
 
   expect(button('Añadir turno')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a first type’s name is translated', [DAY], ['Día']],
+  ['a name that the user chose stays', [{ ...DAY, name: 'Ward' }], ['Ward']],
+  ['a name whose translation is taken stays', [DAY, { ...NIGHT, name: 'día' }], ['Day', 'día']],
+])('on choosing Spanish, %s', async (_rule, shiftTypes, names) => {
+  const { storage } = await launch({ shiftTypes });
+  await openSetting(/^Language/);
+
+  await choose('Español');
+
+  const stored = await shownAfterRestart(storage);
+  expect(stored.shiftTypes.map((shiftType) => shiftType.name)).toEqual(names);
 });
 
 test('the PDF is in Spanish', async () => {

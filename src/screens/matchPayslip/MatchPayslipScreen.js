@@ -38,6 +38,7 @@ export function MatchPayslipScreen() {
       <Card title={t('summaries.payPeriod')} subtitle={homePeriod.hint}>
         <ChipChoice
           hidesLabel
+          perRow={3}
           label={homePeriod.label}
           options={homePeriod.options}
           {...form.field('homePeriod')}

@@ -4,12 +4,14 @@ import { useSavedData } from '../../contexts/SavedDataContext';
 import { APPEARANCES } from '../../domain/settings';
 import { LANGUAGES } from '../../i18n';
 import { ChoiceRow } from './ChoiceRow';
+import { useChangeLanguage } from './useChangeLanguage';
 import { useChangeSettings } from './useChangeSettings';
 
 export function DisplayCard() {
   const { t } = useLocale();
   const { settings } = useSavedData();
   const changeSettings = useChangeSettings();
+  const changeLanguage = useChangeLanguage();
   const appearances = APPEARANCES.map((value) => ({
     value,
     label: t(`display.appearances.${value}`),
@@ -34,7 +36,7 @@ export function DisplayCard() {
         hint={t('display.languageHint')}
         options={languages}
         value={settings.language}
-        onChange={(language) => changeSettings({ language })}
+        onChange={changeLanguage}
       />
     </Card>
   );

@@ -9,9 +9,7 @@ import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { createShiftType, FIRST_KINDS } from '../../domain/shiftTypes';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
-import { inEveryLanguage } from '../../i18n';
-
-const namesOfKind = (kind) => inEveryLanguage(`kinds.${kind}`);
+import { namesOfKind } from '../../i18n';
 
 export function useSetupForm() {
   const { newId } = useAdapters();

@@ -14,6 +14,7 @@ import { HoursChart } from './HoursChart';
 import { PeriodCard } from './PeriodCard';
 import { useModes } from './useModes';
 
+const MODES_IN_ONE_ROW = 4;
 const CARDS_ON_FIRST_SCREEN = 2;
 const MOUNTED_SCREENFULS = 5;
 
@@ -35,7 +36,7 @@ export function SummariesScreen() {
         hidesLabel
         label={t('summaries.mode')}
         options={modes}
-        perRow={modes.length > 4 ? 3 : 4}
+        perRow={modes.length > MODES_IN_ONE_ROW ? 3 : undefined}
         value={mode}
         onChange={setMode}
       />

@@ -1,11 +1,12 @@
 // Takes the README's pictures from the exported sample.
 import { startPreview } from './preview.mjs';
 
+const LARGE_PHONE = { viewport: { width: 412, height: 900 }, deviceScaleFactor: 1.5 };
 const ANIMATIONS_END_MS = 700;
 
 const PICTURES = [
   { name: 'home' },
-  { name: 'editor', tap: ['button', /^Night 22:00/] },
+  { name: 'editor', tap: ['button', /^Day 07:00/] },
   { name: 'history', tap: ['tab', 'History'] },
   { name: 'summaries', tap: ['tab', 'Summaries'], colorScheme: 'dark' },
   { name: 'payslip', tap: ['button', 'Payslip check'], grossPay: '614.50', colorScheme: 'dark' },
@@ -13,7 +14,7 @@ const PICTURES = [
 
 const preview = await startPreview('build/sample');
 for (const { name, tap: [role, label] = [], grossPay, colorScheme } of PICTURES) {
-  const page = await preview.openApp({ colorScheme, deviceScaleFactor: 1.5 });
+  const page = await preview.openApp({ ...LARGE_PHONE, colorScheme });
   await page.getByRole('button', { name: 'Add shift' }).waitFor();
   if (role) await page.getByRole(role, { name: label }).click();
   if (grossPay) {

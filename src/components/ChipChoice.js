@@ -27,5 +27,5 @@ export function ChipChoice({ label, hidesLabel, hint, options, value, onChange, 
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, paddingHorizontal: SPACE.tiny },
 });

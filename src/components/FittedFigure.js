@@ -6,10 +6,10 @@ const CHARACTER_WIDTH_EM = 0.62;
 const LINE_HEIGHT_EM = 1.2;
 
 // A large figure that shrinks to stay on one line, since an amount must never be cut or wrapped.
-export function FittedFigure({ text, size, tone, style }) {
+export function FittedFigure({ text, length = text.length, size, tone, style }) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const sizeThatFits = width / (text.length * CHARACTER_WIDTH_EM * fontScale);
+  const sizeThatFits = width / (length * CHARACTER_WIDTH_EM * fontScale);
   const fontSize = width > 0 ? Math.min(size, sizeThatFits) : size;
 
   return (

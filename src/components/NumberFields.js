@@ -12,7 +12,7 @@ export function DecimalField(props) {
   return <TextField keyboardType="decimal-pad" selectTextOnFocus {...props} />;
 }
 
-// The unit stays in view, so that a rate of 1.5 is not mistaken for time and a half.
+// The unit shows beside what is typed, so that 1.5 is not mistaken for time and a half.
 export function RateField(props) {
   const { t } = useLocale();
   return <DecimalField right={<TextInput.Affix text={t('fields.perHour')} />} {...props} />;

@@ -8,15 +8,24 @@ import { SideBySide } from './SideBySide';
 const NARROWEST_TILE = 88;
 const FIGURE_SIZE = 22;
 
-export function Tiles({ children }) {
-  return <SideBySide minWidth={NARROWEST_TILE}>{children}</SideBySide>;
+// Takes [{ label, value, tone }]. The figures share the size at which the longest fits.
+export function Tiles({ figures }) {
+  const longest = Math.max(...figures.map(({ value }) => value.length));
+
+  return (
+    <SideBySide minWidth={NARROWEST_TILE}>
+      {figures.map((figure) => (
+        <Tile key={figure.label} {...figure} length={longest} />
+      ))}
+    </SideBySide>
+  );
 }
 
-export function Tile({ label, value, tone }) {
+function Tile({ label, value, tone, length }) {
   return (
     <Card style={styles.tile}>
       <View accessible aria-label={`${label}: ${value}`}>
-        <FittedFigure text={value} size={FIGURE_SIZE} tone={tone} />
+        <FittedFigure text={value} length={length} size={FIGURE_SIZE} tone={tone} />
         <QuietText style={styles.label}>{label}</QuietText>
       </View>
     </Card>

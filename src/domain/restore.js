@@ -4,14 +4,14 @@ import { newestFirst } from './timeline';
 
 // The first types, filled in from the shifts that bear their names, then a custom type for each
 // other name.
-function restoreTypes(shifts, firstTypes, namesOf) {
+function restoreTypes(shifts, firstTypes) {
   const unclaimed = indexByName(inferShiftTypes(shifts));
   const restored = [];
 
   for (const firstType of firstTypes) {
     const { id, kind, name } = firstType;
-    const key = [name, ...namesOf(kind)].map(nameKey).find((known) => unclaimed.has(known));
-    if (key) restored.push({ ...unclaimed.get(key), id, kind });
+    const key = nameKey(name);
+    if (unclaimed.has(key)) restored.push({ ...unclaimed.get(key), id, kind, name });
     else restored.push({ ...firstType, baseRate: kind === 'day' ? shifts[0].baseRateSnap : null });
     unclaimed.delete(key);
   }
@@ -31,12 +31,11 @@ function ownOvertimeRate(shiftType, generalRate, shifts) {
   return wasPaidAlongside ? latest.overtimeRateSnap : null;
 }
 
-// What First launch can fill in from a backup's shifts. `firstTypes` begins with Day, and `namesOf`
-// gives a kind's name in every language that the backup may be in.
-export function restoreSetup(backedUpShifts, firstTypes, namesOf) {
+// What First launch can fill in from a backup's shifts. `firstTypes` begins with Day.
+export function restoreSetup(backedUpShifts, firstTypes) {
   const shifts = newestFirst(backedUpShifts);
   const [newest] = shifts;
-  const shiftTypes = restoreTypes(shifts, firstTypes, namesOf);
+  const shiftTypes = restoreTypes(shifts, firstTypes);
   const dayOvertimeRate = ownOvertimeRate(shiftTypes[0], newest.overtimeRateSnap, shifts);
   const overtimeRate = dayOvertimeRate ?? newest.overtimeRateSnap;
 

@@ -1,8 +1,7 @@
 import { buildNightShift, buildShift, DAY, NIGHT, TUESDAY, WEDNESDAY } from '../../test/builders';
 import { restoreSetup } from './restore';
 
-const restore = (shifts) =>
-  restoreSetup(shifts, [DAY, NIGHT], (kind) => (kind === 'night' ? ['Noche'] : []));
+const restore = (shifts) => restoreSetup(shifts, [DAY, NIGHT]);
 
 test('the general rates come from the newest shift', () => {
   const rates = { overtimeRateSnap: 20, sundayMultSnap: 1.5, holidayMultSnap: 2, intervalSnap: 30 };
@@ -19,10 +18,15 @@ test('with no Day shift, Day takes the newest shift’s rate', () => {
   expect(restore([buildNightShift()]).shiftTypes[0]).toMatchObject({ name: 'Day', baseRate: 12 });
 });
 
-test('a first type named in another language keeps its kind', () => {
-  expect(restore([buildNightShift({ shiftTypeName: 'Noche' })]).shiftTypes).toMatchObject([
-    { name: 'Day' },
-    { name: 'Noche', kind: 'night' },
+test('a first type named in two languages is one type, at its newest rate', () => {
+  const shifts = [
+    buildShift(),
+    buildShift({ date: TUESDAY, shiftTypeName: 'Día', baseRateSnap: 20 }),
+  ];
+
+  expect(restore(shifts).shiftTypes).toMatchObject([
+    { name: 'Day', baseRate: 20 },
+    { name: 'Night' },
   ]);
 });
 

@@ -1,3 +1,5 @@
+import { KIND_BY_FIRST_NAME } from '../i18n/firstTypeNames';
+
 export const FIRST_KINDS = ['day', 'night', 'mixed', 'special'];
 export const KINDS = [...FIRST_KINDS, 'custom'];
 export const DEFAULT_STANDARD_MINUTES = 480;
@@ -15,9 +17,16 @@ export function createShiftType(fields) {
   };
 }
 
-// Two names with the same key are the same name.
+const plainForm = (name) => name.trim().normalize('NFKC').toLowerCase();
+const KIND_BY_PLAIN_NAME = new Map(
+  [...KIND_BY_FIRST_NAME].map(([name, kind]) => [plainForm(name), kind]),
+);
+
+// Two names with the same key are the same name. That includes Day and Día, so that a backup finds
+// its types whatever the language.
 export function nameKey(name) {
-  return name.trim().normalize('NFKC').toLowerCase();
+  const plain = plainForm(name);
+  return KIND_BY_PLAIN_NAME.get(plain) ?? plain;
 }
 
 export function indexByName(shiftTypes) {
@@ -50,13 +59,4 @@ export function isTypeInUse(shiftType, shifts) {
 
 export function overtimeRateOf(shiftType, settings) {
   return shiftType.overtimeRate ?? settings.overtimeRate;
-}
-
-// The first types that still bear a name the app gave them, each under its name from `nameOf`.
-export function renamedFirstTypes(shiftTypes, { givenNamesOf, nameOf }) {
-  const taken = indexByName(shiftTypes);
-  return shiftTypes
-    .filter(({ kind, name }) => FIRST_KINDS.includes(kind) && givenNamesOf(kind).includes(name))
-    .map((shiftType) => ({ ...shiftType, name: nameOf(shiftType.kind) }))
-    .filter(({ name }) => !taken.has(nameKey(name)));
 }

@@ -17,7 +17,7 @@ export function useDeleteShift(onDeleted) {
       const isConfirmed = await confirm({
         title: t('deleteShift.title'),
         message: t('deleteShift.message', {
-          type: shift.shiftTypeName,
+          type: format.typeName(shift.shiftTypeName),
           date: format.date(shift.date, 'dayAndDate'),
           times: format.times(shift),
         }),

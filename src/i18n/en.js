@@ -3,7 +3,7 @@ export const en = {
   nothingToExport: 'Nothing to export',
 
   tabs: { home: 'Home', history: 'History', summaries: 'Summaries', settings: 'Settings' },
-  kinds: { day: 'Day', night: 'Night', mixed: 'Mixed', special: 'Special', custom: 'Custom' },
+  kinds: { day: 'Day', night: 'Night', mixed: 'Mixed', special: 'Special' },
   days: {
     monday: 'Monday',
     sunday: 'Sunday',
@@ -155,6 +155,7 @@ export const en = {
     dayPayHint: 'Two rates are all you need. Time past the standard hours earns the overtime rate.',
     otherTypes: 'Other shift types',
     otherTypesHint: 'A rate left blank takes the %{type} rate.',
+    newType: 'Custom',
     remove: 'Remove',
   },
 
@@ -308,7 +309,6 @@ export const en = {
     appearance: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     language: 'Language',
-    languageHint: 'A saved shift keeps the type name that it was saved with.',
     languages: { system: 'System', en: 'English', es: 'Español' },
   },
 

@@ -14,14 +14,6 @@ export function createTranslator(language) {
   return (key, values) => i18n.t(key, { ...values, locale: language });
 }
 
-export function nameOfKind(kind, language) {
-  return TEXTS[language].kinds[kind];
-}
-
-export function namesOfKind(kind) {
-  return LANGUAGES.map((language) => nameOfKind(kind, language));
-}
-
 // The language in the settings, or else the first of the phone's that the app has.
 export function languageFor(setting, phoneLanguages) {
   return [setting, ...phoneLanguages].find((language) => LANGUAGES.includes(language)) ?? 'en';

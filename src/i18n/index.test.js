@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { languageFor, TEXTS } from '.';
+import { languageFor, LANGUAGES, TEXTS } from '.';
 
 // Each text under its dotted key. A plural's forms count as one text.
 function flatten(texts, prefix = '') {
@@ -27,12 +27,14 @@ const SOURCE = readdirSync('src', { recursive: true })
 
 const capturesOf = (pattern) => [...SOURCE.matchAll(pattern)].map((match) => match[1]);
 
-test('English and Spanish have the same keys', () => {
-  expect(keysOf(TEXTS.es)).toEqual(keysOf(TEXTS.en));
-});
+describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language) => {
+  test('has the same keys as English', () => {
+    expect(keysOf(TEXTS[language])).toEqual(keysOf(TEXTS.en));
+  });
 
-test('English and Spanish fill in the same values', () => {
-  expect(placeholdersOf(TEXTS.es)).toEqual(placeholdersOf(TEXTS.en));
+  test('fills in the same values as English', () => {
+    expect(placeholdersOf(TEXTS[language])).toEqual(placeholdersOf(TEXTS.en));
+  });
 });
 
 test('every key that the code names has a text', () => {

@@ -6,7 +6,10 @@ function lineRow(
   { key, shiftTypeName, isOvertime, minutes, rate, multiplier, pay },
   { t, format },
 ) {
-  const names = [shiftTypeName, t(isOvertime ? 'payslip.overtime' : 'payslip.regular')];
+  const names = [
+    format.typeName(shiftTypeName),
+    t(isOvertime ? 'payslip.overtime' : 'payslip.regular'),
+  ];
   const factors = [format.exactHours(minutes), format.rate(rate)];
   if (multiplier !== 1) {
     names.push(t('payslip.sundayOrHoliday'));

@@ -1,7 +1,6 @@
 import { HEADER } from '../backups';
-import { buildShift, DAY, NIGHT } from '../builders';
+import { buildShift } from '../builders';
 import { launch, launchFreshInstall, restart } from '../launch';
-import { shownAfterRestart } from '../storage';
 import { button, choose, labelled, openSetting, openTab, tap, type } from '../user';
 
 const COLOMBIAN_PHONE = { languages: ['es'], regionCode: 'CO', decimalMark: ',', groupMark: '.' };
@@ -32,17 +31,14 @@ test('a language chosen in Settings outlasts a restart', async () => {
 });
 
 test.each([
-  ['a first type’s name is translated', [DAY], ['Día']],
-  ['a name that the user chose stays', [{ ...DAY, name: 'Ward' }], ['Ward']],
-  ['a name whose translation is taken stays', [DAY, { ...NIGHT, name: 'día' }], ['Day', 'día']],
-])('on choosing Spanish, %s', async (_rule, shiftTypes, names) => {
-  const { storage } = await launch({ shiftTypes });
-  await openSetting(/^Language/);
+  ['Day', 'Día'],
+  ['Ward', 'Ward'],
+])('a shift saved as %s is shown as %s', async (shiftTypeName, shown) => {
+  await launch({ phoneLocale: COLOMBIAN_PHONE, shifts: [buildShift({ shiftTypeName })] });
 
-  await choose('Español');
+  await openTab('Historial');
 
-  const stored = await shownAfterRestart(storage);
-  expect(stored.shiftTypes.map((shiftType) => shiftType.name)).toEqual(names);
+  expect(button(new RegExp(`^Turno ${shown} del lunes`))).toBeOnTheScreen();
 });
 
 test('the PDF is in Spanish', async () => {
@@ -61,7 +57,7 @@ test('the CSV does not change', async () => {
   await tap(/^Exportar CSV/);
 
   expect(sharedFiles[0].text).toContain(HEADER);
-  expect(sharedFiles[0].text).toContain(',false,,480,0,5000.5,15,1,1,15,40004.00');
+  expect(sharedFiles[0].text).toContain(',Day,0,false,,480,0,5000.5,15,1,1,15,40004.00');
 });
 
 test('the word DELETE does not change', async () => {

@@ -10,7 +10,7 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 function describe(shift, { t, format }) {
   return t(shift.isHoliday ? 'history.holidayRowSpoken' : 'history.rowSpoken', {
-    type: shift.shiftTypeName,
+    type: format.typeName(shift.shiftTypeName),
     date: format.date(shift.date, 'spoken'),
     start: format.time(shift.startTime),
     end: format.time(shift.endTime),
@@ -57,10 +57,11 @@ function Lines({ shift }) {
         </Figure>
       </View>
       <View style={styles.line}>
-        <QuietText style={styles.left}>
-          {shift.shiftTypeName} · {format.times(shift)}
-        </QuietText>
-        <QuietText>{format.hours(shift.workedMinutes)}</QuietText>
+        <View style={[styles.line, styles.left]}>
+          <QuietText style={styles.type}>{format.typeName(shift.shiftTypeName)}</QuietText>
+          <QuietText>{format.times(shift)}</QuietText>
+        </View>
+        <QuietText style={styles.hours}>{format.hours(shift.workedMinutes)}</QuietText>
       </View>
       <NoteAndOvertime shift={shift} />
     </View>
@@ -109,6 +110,8 @@ const styles = StyleSheet.create({
   lines: { flex: 1, padding: SPACE.tiny, paddingRight: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.small },
   date: { fontWeight: '500' },
+  type: { flexShrink: 1, fontWeight: '500' },
+  hours: { alignSelf: 'flex-start' },
   left: { flex: 1 },
   right: { flexGrow: 1, textAlign: 'right' },
   notes: { flex: 1, fontStyle: 'italic' },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
-import { Tile, Tiles } from '../../components/Tiles';
+import { Tiles } from '../../components/Tiles';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
 import { periodOf } from '../../domain/periods';
@@ -31,15 +31,17 @@ export function CurrentPeriod({ today }) {
           onPress: () => navigation.navigate('PayslipCheck', { date: today }),
         }}
       />
-      <Tiles>
-        <Tile label={t('figures.shifts')} value={format.number(totals.shiftCount)} />
-        <Tile label={t('figures.hours')} value={format.hours(totals.workedMinutes)} tone="hours" />
-        <Tile
-          label={t('figures.overtime')}
-          value={format.hours(totals.overtimeMinutes)}
-          tone="overtime"
-        />
-      </Tiles>
+      <Tiles
+        figures={[
+          { label: t('figures.shifts'), value: format.number(totals.shiftCount) },
+          { label: t('figures.hours'), value: format.hours(totals.workedMinutes), tone: 'hours' },
+          {
+            label: t('figures.overtime'),
+            value: format.hours(totals.overtimeMinutes),
+            tone: 'overtime',
+          },
+        ]}
+      />
     </>
   );
 }

@@ -18,7 +18,7 @@ export function DayCell({ date, shifts, isToday, onPress }) {
   const hours = format.hours(totalsOf(shifts).workedMinutes);
 
   const day = format.date(date, 'spoken');
-  const work = [...shifts.map((shift) => shift.shiftTypeName), hours].join(', ');
+  const work = [...shifts.map((shift) => format.typeName(shift.shiftTypeName)), hours].join(', ');
   const spoken = t(isToday ? 'home.todaySpoken' : 'home.daySpoken', {
     day,
     work: isWorked ? work : t('home.noShift'),

@@ -23,7 +23,7 @@ export function UsualShifts() {
         {habits.map((habit) => (
           <Chip
             key={habit.shiftType.id + format.times(habit)}
-            label={habit.shiftType.name}
+            label={format.typeName(habit.shiftType.name)}
             detail={format.shortTimes(habit)}
             icon={KIND_ICONS[habit.shiftType.kind]}
             iconColor={colors.kinds[habit.shiftType.kind]}

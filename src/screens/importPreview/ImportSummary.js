@@ -5,7 +5,7 @@ import { FigureRow } from '../../components/FigureRow';
 import { KindIcon } from '../../components/KindIcon';
 import { pageStyles } from '../../components/Page';
 import { QuietText } from '../../components/QuietText';
-import { Tile, Tiles } from '../../components/Tiles';
+import { Tiles } from '../../components/Tiles';
 import { useLocale } from '../../contexts/LocaleContext';
 import { rangeSpanning } from '../../domain/ranges';
 import { totalsOf } from '../../domain/totals';
@@ -22,15 +22,17 @@ export function ImportSummary({ fileName, preview }) {
         <Text variant="titleMedium">{fileName}</Text>
         <QuietText>{t('importPreview.hint')}</QuietText>
       </View>
-      <Tiles>
-        <Tile label={t('importPreview.new')} value={format.number(newRows.length)} tone="pay" />
-        <Tile label={t('importPreview.duplicates')} value={format.number(duplicateRows.length)} />
-        <Tile
-          label={t('importPreview.invalid')}
-          value={format.number(invalidRows.length)}
-          tone={invalidRows.length > 0 ? 'error' : undefined}
-        />
-      </Tiles>
+      <Tiles
+        figures={[
+          { label: t('importPreview.new'), value: format.number(newRows.length), tone: 'pay' },
+          { label: t('importPreview.duplicates'), value: format.number(duplicateRows.length) },
+          {
+            label: t('importPreview.invalid'),
+            value: format.number(invalidRows.length),
+            tone: invalidRows.length > 0 ? 'error' : undefined,
+          },
+        ]}
+      />
       {newRows.length > 0 && <NewShiftsCard shifts={newRows} />}
       {newTypes.length > 0 && <NewTypesCard shiftTypes={newTypes} />}
       {mismatchedLines.length > 0 && <MismatchCard lines={mismatchedLines} />}
@@ -71,7 +73,7 @@ function NewTypesCard({ shiftTypes }) {
         <FigureRow
           key={name}
           leading={<KindIcon kind={kind} />}
-          label={name}
+          label={format.typeName(name)}
           value={t('units.perHour', { rate: format.rate(baseRate) })}
         />
       ))}

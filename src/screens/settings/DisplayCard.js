@@ -4,14 +4,12 @@ import { useSavedData } from '../../contexts/SavedDataContext';
 import { APPEARANCES } from '../../domain/settings';
 import { LANGUAGES } from '../../i18n';
 import { ChoiceRow } from './ChoiceRow';
-import { useChangeLanguage } from './useChangeLanguage';
 import { useChangeSettings } from './useChangeSettings';
 
 export function DisplayCard() {
   const { t } = useLocale();
   const { settings } = useSavedData();
   const changeSettings = useChangeSettings();
-  const changeLanguage = useChangeLanguage();
   const appearances = APPEARANCES.map((value) => ({
     value,
     label: t(`display.appearances.${value}`),
@@ -33,10 +31,9 @@ export function DisplayCard() {
       <ChoiceRow
         icon="translate"
         label={t('display.language')}
-        hint={t('display.languageHint')}
         options={languages}
         value={settings.language}
-        onChange={changeLanguage}
+        onChange={(language) => changeSettings({ language })}
       />
     </Card>
   );

@@ -29,7 +29,7 @@ export function ShiftTypesCard() {
           key={shiftType.id}
           icon={KIND_ICONS[shiftType.kind]}
           iconColor={shiftType.archived ? colors.outline : colors.kinds[shiftType.kind]}
-          label={shiftType.name}
+          label={format.typeName(shiftType.name)}
           value={describe(shiftType)}
           onPress={() => navigation.navigate('ShiftType', { shiftTypeId: shiftType.id })}
         />

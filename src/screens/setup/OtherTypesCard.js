@@ -47,7 +47,7 @@ export function OtherTypesCard({ form, dayForm, isRestoring }) {
 // Only a type added on this form can be renamed or removed: shifts may depend on the others.
 function OtherType({ typeForm, field, dayRate, isNew, onRemove, children }) {
   const { t } = useLocale();
-  const name = typeForm.name.trim() || t('kinds.custom');
+  const name = typeForm.name.trim() || t('setup.newType');
 
   return (
     <View style={styles.type}>

@@ -9,7 +9,6 @@ import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { createShiftType, FIRST_KINDS } from '../../domain/shiftTypes';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
-import { namesOfKind } from '../../i18n';
 
 export function useSetupForm() {
   const { newId } = useAdapters();
@@ -32,7 +31,7 @@ export function useSetupForm() {
   const { typeForms, currencySymbol } = form.typed;
 
   function fillFromBackup(rows) {
-    const restored = restoreSetup(rows, firstTypes(), namesOfKind);
+    const restored = restoreSetup(rows, firstTypes());
     const settings = { ...restored.settings, currencySymbol };
     const shiftTypes = restored.shiftTypes.map((shiftType) => ({
       ...shiftType,

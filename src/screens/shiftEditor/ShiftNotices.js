@@ -22,7 +22,7 @@ function OverlapWarning({ shift }) {
   if (!other) return null;
 
   const text = t('editor.overlap', {
-    type: other.shiftTypeName,
+    type: format.typeName(other.shiftTypeName),
     date: format.date(other.date, 'dayAndMonth'),
     times: format.times(other),
   });

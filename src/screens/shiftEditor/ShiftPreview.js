@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Figure } from '../../components/Figure';
 import { FittedFigure } from '../../components/FittedFigure';
 import { QuietText } from '../../components/QuietText';
@@ -12,10 +13,12 @@ const PAY_SIZE = 22;
 // `shift` is null while the form has a mistake that stops it being priced.
 export function ShiftPreview({ shift, hasOldRates }) {
   const { t } = useLocale();
+  // On a small phone, notices above the keyboard would leave no room for the field.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
   return (
     <>
-      {shift && <ShiftNotices shift={shift} />}
+      {shift && !isTyping && <ShiftNotices shift={shift} />}
       <View style={styles.figures}>
         <Hours label={t('figures.worked')} minutes={shift?.workedMinutes} tone="hours" />
         <Hours label={t('figures.overtime')} minutes={shift?.overtimeMinutes} tone="overtime" />

@@ -6,12 +6,12 @@ import { useSavedData } from '../../contexts/SavedDataContext';
 import { typesOfferedFor } from '../../domain/shiftTypes';
 
 export function TypeChoice({ savedShift, value, onChange }) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { colors } = useTheme();
   const { shiftTypes } = useSavedData();
   const options = typesOfferedFor(savedShift, shiftTypes).map(({ id, name, kind }) => ({
     value: id,
-    label: name,
+    label: format.typeName(name),
     icon: KIND_ICONS[kind],
     iconColor: colors.kinds[kind],
   }));

@@ -22,7 +22,7 @@ export function useEditorQuestions(savedShift) {
       message: t('editor.whichRatesMessage', {
         savedPay: format.money(savedPay),
         currentPay: format.money(currentPay),
-        type: shiftType.name,
+        type: format.typeName(shiftType.name),
       }),
       confirmLabel: t('editor.applyCurrentRates'),
       cancelLabel: t('editor.keepSavedRates'),

@@ -8,7 +8,7 @@ import { isLastActiveType, isTypeInUse } from '../../domain/shiftTypes';
 import { useTask } from '../../hooks/useTask';
 
 export function ArchiveCard({ shiftType, form, onDone }) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { shiftTypes, shifts } = useSavedData();
   const store = useStore();
   const confirm = useConfirm();
@@ -23,7 +23,7 @@ export function ArchiveCard({ shiftType, form, onDone }) {
   const deletion = useTask(async () => {
     const isConfirmed = await confirm({
       title: t('shiftType.deleteTitle'),
-      message: t('shiftType.deleteMessage', { type: shiftType.name }),
+      message: t('shiftType.deleteMessage', { type: format.typeName(shiftType.name) }),
       confirmLabel: t('actions.delete'),
       isDestructive: true,
     });

@@ -20,7 +20,7 @@ import { ArchiveCard } from './ArchiveCard';
 
 export function ShiftTypeScreen({ route }) {
   const { newId } = useAdapters();
-  const { t, decimalMark } = useLocale();
+  const { t, format, decimalMark } = useLocale();
   const { settings, shiftTypes } = useSavedData();
   const store = useStore();
   const toast = useToast();
@@ -28,8 +28,13 @@ export function ShiftTypeScreen({ route }) {
   const [savedType] = useState(() => findShiftType(shiftTypes, id));
   const otherTypes = shiftTypes.filter((shiftType) => shiftType.id !== id);
 
+  function fill() {
+    const shiftType = savedType ?? createShiftType({ id });
+    return fillShiftTypeForm({ ...shiftType, name: format.typeName(shiftType.name) }, decimalMark);
+  }
+
   const form = useForm({
-    fill: () => fillShiftTypeForm(savedType ?? createShiftType({ id }), decimalMark),
+    fill,
     validate: (typed) => validateShiftTypeForm(typed, otherTypes, decimalMark),
   });
   const leave = useLeaveGuard(form.isChanged);

@@ -60,7 +60,7 @@ function PayByType({ shifts }) {
     <FigureRow
       key={type.shiftTypeId}
       leading={<KindIcon kind={kindOf(type, shiftTypes)} />}
-      label={type.shiftTypeName}
+      label={format.typeName(type.shiftTypeName)}
       detail={format.hours(type.workedMinutes)}
       value={format.money(type.pay)}
     />

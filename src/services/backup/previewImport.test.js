@@ -45,8 +45,8 @@ test('pay that disagrees with its rates is kept, and its line is listed', () => 
   expect(preview).toMatchObject({ newRows: [{ pay: 80 }, { pay: 99 }], mismatchedLines: [3] });
 });
 
-test('a type matches whatever its case', () => {
-  expect(previewOf(csvOf([{ type: ' NIGHT' }])).newTypes).toEqual([]);
+test.each([' NIGHT', 'Noche'])('the type %j matches Night', (type) => {
+  expect(previewOf(csvOf([{ type }])).newTypes).toEqual([]);
 });
 
 test('an unknown type becomes one custom type at its newest row’s rate', () => {

@@ -46,7 +46,9 @@ export function typesTable(shifts, { t, format }) {
       figureColumn(t('figures.pay')),
     ],
     rows: [
-      ...totalsByType(shifts).map((type) => ({ cells: cellsFor(type.shiftTypeName, type) })),
+      ...totalsByType(shifts).map((type) => ({
+        cells: cellsFor(format.typeName(type.shiftTypeName), type),
+      })),
       { cells: cellsFor(t('report.total'), totalsOf(shifts)), isTotal: true },
     ],
   };
@@ -67,7 +69,7 @@ export function shiftsTable(shifts, { t, format }) {
   ];
   const cellsFor = (shift) => [
     format.date(shift.date, 'dayAndDate'),
-    shift.shiftTypeName,
+    format.typeName(shift.shiftTypeName),
     format.times(shift),
     flagsOf(shift, t),
     ...figuresOf(shift),

@@ -67,11 +67,12 @@ export function periodsUpTo(date, count, kind, settings) {
 }
 
 // Takes shifts newest first, and gives the periods that hold any in the same order.
-export function groupByPeriod(shifts, kind, settings) {
+export function groupByPeriod(shifts, kind, settings, maxGroups = Infinity) {
   const groups = [];
   let group = null;
   for (const shift of shifts) {
     if (!group || shift.date < group.period.from) {
+      if (groups.length === maxGroups) break;
       group = { period: periodOf(shift.date, kind, settings), shifts: [] };
       groups.push(group);
     }

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { dateWithin } from '../../test/arbitraries';
+import { buildShift, MONDAY, TUESDAY } from '../../test/builders';
 import { plusDays } from './dates';
-import { PERIOD_KINDS, periodOf } from './periods';
+import { groupByPeriod, PERIOD_KINDS, periodOf } from './periods';
 import { datesIn } from './ranges';
 
 test.each([
@@ -34,4 +35,13 @@ test.each(PERIOD_KINDS)('%s periods cover every date exactly once', (kind) => {
       expect(periodOf(plusDays(period.to, 1), kind, settings).from).toBe(plusDays(period.to, 1));
     }),
   );
+});
+
+test('a limit on groups keeps the newest period whole and leaves out the older', () => {
+  const january = [buildShift({ date: TUESDAY }), buildShift({ date: MONDAY })];
+  const december = [buildShift({ date: '2026-12-31' })];
+
+  const groups = groupByPeriod([...january, ...december], 'monthly', {}, 1);
+
+  expect(groups.map((group) => group.shifts)).toEqual([january]);
 });

@@ -14,15 +14,6 @@ async function printReport({ page, user }) {
   return (await extractText(new Uint8Array(await printer.pdf()))).text;
 }
 
-async function importCopiesOfTheFirstShift(user, count) {
-  await user.openTab('Settings');
-  const [header, row] = (await readFile(await user.download(/^Export CSV/), 'utf8')).split('\r\n');
-  const copies = Array.from({ length: count }, (_, number) => `${number}-${row}`);
-  const buffer = Buffer.from([header, ...copies].join('\n'));
-  await user.pickFile(/^Import CSV/, { name: 'copies.csv', mimeType: 'text/csv', buffer });
-  await user.tap(`Import ${count} shifts`);
-}
-
 test('the printed totals equal the screen’s', async () => {
   const app = await launchWithTwoShifts();
 
@@ -35,7 +26,7 @@ test('the printed totals equal the screen’s', async () => {
 
 test('every printed page of a long report has its header', async () => {
   const app = await launchWithTwoShifts();
-  await importCopiesOfTheFirstShift(app.user, 60);
+  await app.user.copyFirstShiftTo(Array(60).fill('2027-01-11'));
 
   const pages = await printReport(app);
 

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 // What a user does in the preview, found by role, label and text.
 export function userOf(page) {
   const find = (role, name) => page.getByRole(role, { name, exact: true }).last();
@@ -24,6 +26,18 @@ export function userOf(page) {
     async pickFile(buttonName, file) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), user.tap(buttonName)]);
       await chooser.setFiles(file);
+    },
+
+    // By way of a backup, which is far quicker than logging each.
+    async copyFirstShiftTo(dates) {
+      await user.openTab('Settings');
+      const backup = await readFile(await user.download(/^Export CSV/), 'utf8');
+      const [header, row] = backup.split('\r\n');
+      const cellsAfterDate = row.split(',').slice(2);
+      const copies = dates.map((date, id) => [id, date, ...cellsAfterDate].join(','));
+      const buffer = Buffer.from([header, ...copies].join('\n'));
+      await user.pickFile(/^Import CSV/, { name: 'copies.csv', mimeType: 'text/csv', buffer });
+      await user.tap(`Import ${dates.length} shifts`);
     },
 
     async deleteAllData() {

@@ -18,17 +18,21 @@ const MODES_IN_ONE_ROW = 4;
 const CARDS_ON_FIRST_SCREEN = 2;
 const MOUNTED_SCREENFULS = 5;
 
+// Older periods are worked out as the user scrolls to them.
+const PERIODS_AT_A_TIME = 25;
+
 export function SummariesScreen() {
   const { t } = useLocale();
   const { settings, shifts } = useSavedData();
   const today = useToday();
   const { modes, mode, setMode } = useModes(settings.homePeriod);
   const [range, setRange] = useState(() => monthOf(today));
+  const [maxPeriods, setMaxPeriods] = useState(PERIODS_AT_A_TIME);
 
   const periods = useMemo(() => {
     if (mode === 'range') return findRangeProblem(range) ? [] : [range];
-    return groupByPeriod(shifts, mode, settings).map((group) => group.period);
-  }, [mode, range, shifts, settings]);
+    return groupByPeriod(shifts, mode, settings, maxPeriods).map((group) => group.period);
+  }, [mode, range, shifts, settings, maxPeriods]);
 
   const header = (
     <View style={pageStyles.content}>
@@ -60,6 +64,7 @@ export function SummariesScreen() {
       keyExtractor={(period) => period.from}
       initialNumToRender={CARDS_ON_FIRST_SCREEN}
       windowSize={MOUNTED_SCREENFULS}
+      onEndReached={() => setMaxPeriods(periods.length + PERIODS_AT_A_TIME)}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
         <View style={styles.item}>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useToast } from '../../contexts/ToastContext';
 import { usePickBackup } from '../../hooks/usePickBackup';
-import { previewImport } from '../../services/backup/previewImport';
+import { previewRows, readBackup } from '../../services/backup/previewImport';
 
-// Has the user pick a backup at First launch, and hands its rows to `onRead`.
+// Has the user pick a backup at First launch, and hands its shifts to `onRead`.
 export function useRestore(onRead) {
   const { t, format } = useLocale();
   const toast = useToast();
@@ -19,20 +19,20 @@ export function useRestore(onRead) {
   }
 
   const picking = usePickBackup(({ fileName, csvText }) => {
-    const { newRows, invalidRows } = previewImport(csvText, { shifts: [], shiftTypes: [] });
-    if (newRows.length === 0) {
-      toast.error(explainNoRows(invalidRows));
+    const rows = readBackup(csvText, []);
+    const shifts = rows.unseenRows.map((row) => row.shift);
+    if (shifts.length === 0) {
+      toast.error(explainNoRows(rows.invalidRows));
       return;
     }
-    onRead(newRows);
-    setBackup({ fileName, csvText, shiftCount: newRows.length });
+    onRead(shifts);
+    setBackup({ fileName, rows, shiftCount: shifts.length });
   });
 
   // What the import preview shows once the form is saved with these types.
   function importFor(shiftTypes) {
     if (!backup) return null;
-    const preview = previewImport(backup.csvText, { shifts: [], shiftTypes });
-    return { fileName: backup.fileName, preview };
+    return { fileName: backup.fileName, preview: previewRows(backup.rows, shiftTypes) };
   }
 
   return { backup, picking, importFor };

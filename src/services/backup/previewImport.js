@@ -5,7 +5,9 @@ import { createCellReaders } from './cells/cellReaders';
 import { readRow } from './readRow';
 import { readTable } from './readTable';
 
-function sortRows(table, savedShifts) {
+// Throws a BackupError if the file as a whole cannot be read.
+export function readBackup(csvText, savedShifts) {
+  const table = readTable(csvText);
   const cellReaders = createCellReaders(table);
   const knownIds = new Set(savedShifts.map((shift) => shift.id));
   const sorted = { unseenRows: [], duplicateRows: [], invalidRows: [] };
@@ -30,10 +32,7 @@ function findNewTypes(shifts, shiftTypes) {
   return inferShiftTypes(shifts.filter((shift) => !typesByName.has(nameKey(shift.shiftTypeName))));
 }
 
-// Says what importing a file would do, and changes nothing. Throws a BackupError if the file as a
-// whole cannot be read.
-export function previewImport(csvText, { shifts, shiftTypes }) {
-  const { unseenRows, duplicateRows, invalidRows } = sortRows(readTable(csvText), shifts);
+export function previewRows({ unseenRows, duplicateRows, invalidRows }, shiftTypes) {
   const unseenShifts = unseenRows.map((row) => row.shift);
   const newTypes = findNewTypes(unseenShifts, shiftTypes);
   const typesByName = indexByName([...shiftTypes, ...newTypes]);
@@ -47,4 +46,9 @@ export function previewImport(csvText, { shifts, shiftTypes }) {
     newRows.push(row);
   }
   return { newRows, duplicateRows, invalidRows, mismatchedLines, newTypes };
+}
+
+// Says what importing a file would do, and changes nothing.
+export function previewImport(csvText, { shifts, shiftTypes }) {
+  return previewRows(readBackup(csvText, shifts), shiftTypes);
 }

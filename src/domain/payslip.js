@@ -35,6 +35,10 @@ function linesOfType({ shiftTypeId, shiftTypeName, shifts }) {
     .sort(compareLines);
 }
 
+export function totalBeforeTax(shiftsPay, weeklyOvertime) {
+  return sumMoney([shiftsPay, weeklyOvertime?.pay ?? 0]);
+}
+
 // A range's pay, set out as a payslip does. Each shift was rounded to the cent by itself, and an
 // imported one may not follow the formula, so `remainder` is what the lines leave of their pay.
 export function payslipFor(range, allShifts, settings) {
@@ -48,7 +52,7 @@ export function payslipFor(range, allShifts, settings) {
     remainder: subtractMoney(shiftsPay, totalPayOf(lines)),
     shiftsPay,
     weeklyOvertime,
-    total: sumMoney([shiftsPay, weeklyOvertime?.pay ?? 0]),
+    total: totalBeforeTax(shiftsPay, weeklyOvertime),
   };
 }
 

@@ -26,8 +26,9 @@ export function groupByType(shifts) {
       shiftTypeId: group[0].shiftTypeId,
       shiftTypeName: group[0].shiftTypeName,
       shifts: group,
+      pay: totalPayOf(group),
     }))
-    .sort((one, other) => totalPayOf(other.shifts) - totalPayOf(one.shifts));
+    .sort((one, other) => other.pay - one.pay);
 }
 
 export function totalsByType(shifts) {

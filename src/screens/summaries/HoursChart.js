@@ -25,9 +25,11 @@ export function HoursChart({ mode, today }) {
   const { t, format } = useLocale();
   const { settings, shifts } = useSavedData();
   const axis = mode === 'monthly' || mode === 'payMonth' ? MONTH_AXIS : DAY_AXIS;
-  const bars = periodsUpTo(today, BAR_COUNT, mode, settings).map((period) => ({
+  const periods = periodsUpTo(today, BAR_COUNT, mode, settings);
+  const charted = shiftsInRange(shifts, { from: periods[0].from, to: periods.at(-1).to });
+  const bars = periods.map((period) => ({
     period,
-    totals: totalsOf(shiftsInRange(shifts, period)),
+    totals: totalsOf(shiftsInRange(charted, period)),
     tick: format.date(axis.dateOf(period), axis.tick),
     caption: format.date(axis.dateOf(period), axis.caption),
   }));

@@ -4,25 +4,27 @@ import { FigureRow } from '../../components/FigureRow';
 import { KindIcon } from '../../components/KindIcon';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useSavedData } from '../../contexts/SavedDataContext';
-import { payslipFor } from '../../domain/payslip';
+import { totalBeforeTax } from '../../domain/payslip';
 import { kindOf } from '../../domain/shiftTypes';
 import { shiftsInRange } from '../../domain/timeline';
 import { totalsByType, totalsOf } from '../../domain/totals';
+import { weeklyOvertimeIn } from '../../domain/weeklyOvertime';
 import { weeklyOvertimeRow } from '../../utils/payslipRows';
 import { PeriodActions } from './PeriodActions';
 
 export function PeriodCard({ period, mode }) {
   const { format } = useLocale();
   const shifts = shiftsInRange(useSavedData().shifts, period);
+  const totals = totalsOf(shifts);
   const title =
     mode === 'monthly' ? format.date(period.from, 'monthAndYear') : format.range(period);
 
   return (
     <Card isDense title={title} subtitle={format.count('figures.shiftCount', shifts.length)}>
-      <Hours totals={totalsOf(shifts)} />
+      <Hours totals={totals} />
       <Divider />
       <PayByType shifts={shifts} />
-      <Pay period={period} />
+      <Pay period={period} shiftsPay={totals.pay} />
       <PeriodActions period={period} title={title} shiftCount={shifts.length} />
     </Card>
   );
@@ -67,11 +69,12 @@ function PayByType({ shifts }) {
   ));
 }
 
-function Pay({ period }) {
+function Pay({ period, shiftsPay }) {
   const locale = useLocale();
   const { t, format } = locale;
   const { settings, shifts } = useSavedData();
-  const { shiftsPay, weeklyOvertime, total } = payslipFor(period, shifts, settings);
+  const weeklyOvertime = weeklyOvertimeIn(period, shifts, settings);
+  const total = totalBeforeTax(shiftsPay, weeklyOvertime);
   if (!weeklyOvertime) {
     return <FigureRow isTotal label={t('figures.pay')} value={format.money(total)} tone="pay" />;
   }

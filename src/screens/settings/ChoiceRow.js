@@ -4,16 +4,20 @@ import { useTheme } from 'react-native-paper';
 import { DialogFrame } from '../../components/DialogFrame';
 import { ListRow } from '../../components/ListRow';
 import { SPACE } from '../../constants/layout';
+import { useSavedData } from '../../contexts/SavedDataContext';
+import { useChangeSettings } from './useChangeSettings';
 
-// A row that shows a setting's value, and opens a list of the others.
-export function ChoiceRow({ icon, label, hint, options, value, onChange }) {
+// A row that shows the value of the setting called `name`, and opens a list of the others.
+export function ChoiceRow({ icon, name, label, hint, options }) {
   const { colors } = useTheme();
+  const { settings } = useSavedData();
+  const changeSettings = useChangeSettings();
   const [isOpen, setIsOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
+  const chosen = options.find((option) => option.value === settings[name]);
 
   function choose(option) {
     setIsOpen(false);
-    if (option !== chosen) onChange(option.value);
+    if (option !== chosen) changeSettings({ [name]: option.value });
   }
 
   return (

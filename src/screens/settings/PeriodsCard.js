@@ -23,24 +23,9 @@ export function PeriodsCard() {
 
   return (
     <Card holdsRows title={t('settings.hoursAndPeriods')}>
-      <ChoiceRow
-        icon="timer-outline"
-        {...choices.intervalMinutes}
-        value={settings.intervalMinutes}
-        onChange={(intervalMinutes) => changeSettings({ intervalMinutes })}
-      />
-      <ChoiceRow
-        icon="home-clock-outline"
-        {...choices.homePeriod}
-        value={settings.homePeriod}
-        onChange={(homePeriod) => changeSettings({ homePeriod })}
-      />
-      <ChoiceRow
-        icon="calendar-week-begin-outline"
-        {...choices.weekStart}
-        value={settings.weekStart}
-        onChange={(weekStart) => changeSettings({ weekStart })}
-      />
+      <ChoiceRow icon="timer-outline" name="intervalMinutes" {...choices.intervalMinutes} />
+      <ChoiceRow icon="home-clock-outline" name="homePeriod" {...choices.homePeriod} />
+      <ChoiceRow icon="calendar-week-begin-outline" name="weekStart" {...choices.weekStart} />
       <ListRow
         icon="calendar-range-outline"
         label={t('fields.biweeklyAnchor')}

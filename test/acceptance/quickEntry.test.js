@@ -44,10 +44,15 @@ describe('a usual shift', () => {
 describe('a new shift', () => {
   beforeEach(() => launch({ shifts: [buildShift(), buildNightShift({ date: TUESDAY })] }));
 
-  test('opens on today with the last shift’s type and times', async () => {
+  test('opens on today', async () => {
     await tap('Add shift');
 
     expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
+  });
+
+  test('opens with the last shift’s type and times', async () => {
+    await tap('Add shift');
+
     expect(screen.getByRole('radio', { name: 'Night' })).toBeChecked();
     expect(button('Start time: 22:00')).toBeOnTheScreen();
   });

@@ -90,13 +90,23 @@ test('at most 50 events wait', async () => {
   expect(server.lastEvents()).toEqual([...Array(50).fill('shift_saved'), 'pdf_exported']);
 });
 
-test('dropping what is unsent covers the queue and the request under way', async () => {
+test('dropping what is unsent empties the queue', async () => {
+  const analytics = connect();
+  server.will('hangUp');
+  await analytics.track('shift_saved');
+
+  analytics.dropUnsent();
+
+  await analytics.track('pdf_exported');
+  expect(server.lastEvents()).toEqual(['pdf_exported']);
+});
+
+test('dropping what is unsent gives up the request under way', async () => {
   const analytics = connect();
   server.will('hang');
   const underWay = analytics.track('csv_exported');
   await server.nextBody();
-  server.will('hangUp');
-  await analytics.track('shift_saved');
+  server.will('answer');
 
   analytics.dropUnsent();
 
